@@ -1,0 +1,64 @@
+sort_order: 450
+category: revelation
+era: early_call
+site: makkah
+location_certainty: unknown
+title_en: The prostration at Surah al-Najm
+title_ar: السجود في سورة النجم
+hijri_text_en: Ramadan, c. 8 BH
+hijri_text_ar: رمضان، نحو 8 قبل الهجرة
+greg_text_en: c. 615 CE
+greg_text_ar: نحو 615 م
+aliases: [An-Najm, The Star, Sajda, Gharaniq, سجدة النجم]
+body_en: |
+  Surah al-Najm, “The Star”, ends with a command to bow down before God. Ibn Mas‘ud said that it was the first surah revealed with such a prostration in it. The Prophet ﷺ recited it in Makkah and prostrated himself, and those around him did the same. According to Ibn Abbas, the idolaters went down along with the Muslims.
+
+  One old man stayed upright. He scooped up a handful of pebbles or dust, lifted it to his forehead and said, “This is enough for me.” Ibn Mas‘ud, who later saw him killed still an unbeliever, is the source of the story, and one version names the man as Umayya ibn Khalaf.
+
+  Word of the scene crossed the sea, and by the time it reached the refugees in Abyssinia it had become a report that Makkah had accepted Islam. They set out for home, arriving, Ibn Sa‘d says, in Shawwal, only three months after they had left. Close to the city they learned that the news was false. Having come so far they went on, but none could enter except in secret or under someone’s protection, and their clans soon treated them more harshly than before.
+body_ar: |
+  تُختم سورة النجم بالأمر بالسجود لله، وقد ذكر ابن مسعود رضي الله عنه أنها أول سورة أُنزلت فيها سجدة. قرأها النبي ﷺ بمكة فسجد، وسجد من حوله، ويروي ابن عباس رضي الله عنهما أن المشركين سجدوا مع المسلمين.
+
+  وبقي شيخ واحد لم يسجد، بل أخذ كفًّا من حصى أو تراب فرفعه إلى جبهته وقال: «يكفيني هذا». قال ابن مسعود إنه رآه بعد ذلك قُتل كافرًا، وفي إحدى الروايات أنه أمية بن خلف.
+
+  وعبر خبر السجدة البحر، فما بلغ المهاجرين في الحبشة حتى صار أن أهل مكة قد أسلموا. فخرجوا راجعين، وقدموا فيما يذكر ابن سعد في شوال، بعد ثلاثة أشهر من خروجهم. فلما دنوا من مكة علموا أن الخبر باطل، فمضوا إليها، ولم يدخلها أحد منهم إلا مستخفيًا أو في جوار، ثم اشتدت عليهم عشائرهم أكثر من ذي قبل.
+caveat_en: >-
+  Some early books, Ibn Sa‘d’s among them, add that words praising the idols were slipped into the recitation (the story of the “cranes”, or “satanic verses”). It has no sound, unbroken chain of narrators, is absent from al-Bukhari’s reports and from Ibn Hisham, and is rejected by most Muslim scholars. The month comes from Ibn Sa‘d.
+caveat_ar: >-
+  تزيد بعض الكتب المبكرة، ومنها طبقات ابن سعد، أن كلمات في مدح الأصنام أُلقيت في التلاوة، وهي «قصة الغرانيق». وليس لها إسناد صحيح متصل، ولا ذكر لها في روايات البخاري ولا عند ابن هشام، وقد ردّها أكثر علماء المسلمين. وتحديد الشهر عن ابن سعد.
+sources:
+  - collection: bukhari
+    reference: '1067'
+    search_phrase: أخذ كفا من حصى أو تراب
+  - collection: bukhari
+    reference: '4862'
+    search_phrase: وسجد معه المسلمون والمشركون
+  - collection: bukhari
+    reference: '4863'
+    search_phrase: أول سورة أنزلت فيها سجدة
+  - collection: ibn_hisham
+    reference: '1/364'
+    search_phrase: إلا بجوار أو مستخفيا
+  - collection: ibn_sad
+    reference: '1/160'
+    search_phrase: تلك الغرانيق العلى
+  - collection: ibn_sad
+    reference: '1/161'
+    search_phrase: وكانت السجدة في شهر رمضان
+verses:
+  - surah: 53
+    ayah: 59
+    relation: recited
+    meaning_en: Is it at these words that you wonder,
+  - surah: 53
+    ayah: 60
+    relation: recited
+    meaning_en: and laugh instead of weeping,
+  - surah: 53
+    ayah: 61
+    relation: recited
+    meaning_en: while you amuse yourselves, paying no heed?
+  - surah: 53
+    ayah: 62
+    relation: recited
+    meaning_en: Then bow down to God, and worship.

@@ -4,8 +4,8 @@ era: early_call
 site: abtah
 title_en: Quraysh agree on the boycott
 title_ar: صحيفة المقاطعة
-hijri_text_en: Muharram, c. 7 BH
-hijri_text_ar: المحرم، نحو 7 قبل الهجرة
+hijri_text_en: Muharram, c. 6 BH
+hijri_text_ar: المحرم، نحو 6 قبل الهجرة
 greg_text_en: c. 616 CE
 greg_text_ar: نحو 616 م
 aliases: [Boycott of Banu Hashim, Sahifa, Khayf Bani Kinana, Muhassab, مقاطعة بني هاشم, خيف بني كنانة]

@@ -4,8 +4,8 @@ era: early_call
 site: shib-abi-talib
 title_en: The years in the ravine of Abu Talib
 title_ar: الحصار في شعب أبي طالب
-hijri_text_en: c. 7–4 BH
-hijri_text_ar: نحو 7–4 قبل الهجرة
+hijri_text_en: c. 6–3 BH
+hijri_text_ar: نحو 6–3 قبل الهجرة
 greg_text_en: c. 616–619 CE
 greg_text_ar: نحو 616–619 م
 aliases: [Shib Abi Talib, Sheb Abu Talib, Siege, Boycott, حصار الشعب]

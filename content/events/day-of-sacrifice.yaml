@@ -10,7 +10,7 @@ greg_text_en: March 632 CE
 greg_text_ar: مارس 632 م
 aliases: [Yawm al-Nahr, Eid al-Adha, Jamrat al-Aqaba, Stoning, Farewell Pilgrimage, خطبة يوم النحر, رمي الجمرة, عيد الأضحى, حجة الوداع]
 body_en: |
-  On the morning of the tenth the Prophet ﷺ rode into Mina by the middle road, to the great pillar, Jamrat al-Aqaba. From the floor of the valley he threw seven small pebbles at it, saying “God is greatest” with each. Jabir heard him say from the saddle, “Learn your rites, for I do not know whether I shall make Hajj after this one.” Umm al-Husayn saw Bilal and Usama beside him, one leading his camel and the other holding up a cloak against the sun.
+  On the morning of the tenth the Prophet ﷺ rode into Mina by the middle road, to the largest of the three pillars, Jamrat al-Aqaba. From the floor of the valley he threw seven small pebbles at it, saying “God is greatest” with each. Jabir heard him say from the saddle, “Learn your rites, for I do not know whether I shall make Hajj after this one.” Umm al-Husayn saw Bilal and Usama beside him, one leading his camel and the other holding up a cloak against the sun.
 
   At the place of sacrifice he slaughtered sixty-three camels with his own hand and left the rest of the hundred to Ali. A piece from each went into one pot, and the two ate the meat and drank the broth. Then his head was shaved, the right side first, and the hair was shared among the people. Pilgrims came to say that they had shaved before sacrificing, or sacrificed before throwing. To every such question that day he answered, “Do it; there is no harm.”
 

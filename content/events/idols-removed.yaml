@@ -26,7 +26,7 @@ body_ar: |
 
   ويروي ابن هشام أن عليًّا رضي الله عنه سأل أن تُجمع لقومه الحجابة مع سقاية الحاج، فدعا النبي ﷺ عثمان بن طلحة وقال: «هاك مفتاحك يا عثمان، اليوم يوم برّ ووفاء». وما زال المفتاح في أهل هذا البيت، ويُعرفون ببني شيبة.
 caveat_en: >-
-  Both reported by al-Bukhari, Bilal says that the Prophet ﷺ prayed inside the Kaaba, while Ibn Abbas says that he only glorified God there. The words spoken on returning the key come without a complete chain of narrators.
+  Bilal says that the Prophet ﷺ prayed inside the Kaaba, and Ibn Abbas that he only glorified God there; al-Bukhari records both. The words spoken on returning the key come without a complete chain of narrators.
 caveat_ar: >-
   في صحيح البخاري عن بلال أن النبي ﷺ صلى داخل الكعبة، وفيه عن ابن عباس أنه كبّر في نواحيها ولم يصلِّ. أما الكلمات التي قيلت عند ردّ المفتاح فمروية بغير إسناد متصل.
 sources:

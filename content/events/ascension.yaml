@@ -14,6 +14,8 @@ body_en: |
 
   In the first was Adam, who greeted him as a righteous son. In the second were the cousins Yahya and Isa, in the third Yusuf, in the fourth Idris, in the fifth Harun and in the sixth Musa. In the seventh he found Ibrahim, leaning against the Frequented House, which seventy thousand angels enter each day and never return to.
 
+  Abu Dharr’s version describes Adam seated between two great crowds, the souls of his descendants. When he looked to his right, at the people of Paradise, he laughed, and when he looked to his left, at the people of the Fire, he wept.
+
   He was taken on to the Lote Tree of the Utmost Boundary, with leaves like elephants’ ears and fruit like great jars. When God’s command covered it, he said, it was transformed, and no creature could describe its beauty. He reached a height where he could hear the scratching of pens. There fifty prayers a day were laid on him and his community.
 
   On the way down Musa asked what he had been commanded. He had tried people before, he said, and had struggled hard with the Children of Israel; the Prophet’s ﷺ followers would never manage fifty. He should go back and ask for less. The Prophet ﷺ went back and forth between Musa and his Lord until the fifty had become five. Musa urged him to return once more. “I have asked my Lord until I am ashamed,” he answered. “I am content, and I submit.”
@@ -23,6 +25,8 @@ body_ar: |
   حدّث النبي ﷺ أن جبريل عليه السلام عرج به من بيت المقدس إلى السماء الدنيا فاستفتح، فسُئل من هو، ومن معه، وهل أُرسل إليه. وتكرر السؤال عند كل سماء من السبع، وفي كل واحدة نبي يرحب به.
 
   فلقي في الأولى آدم، فحيّاه بالابن الصالح، وفي الثانية ابنَي الخالة يحيى وعيسى، وفي الثالثة يوسف، وفي الرابعة إدريس، وفي الخامسة هارون، وفي السادسة موسى، وفي السابعة إبراهيم، عليهم السلام. وكان إبراهيم مسندًا ظهره إلى البيت المعمور، الذي يدخله كل يوم سبعون ألف ملك لا يعودون إليه.
+
+  وفي حديث أبي ذر رضي الله عنه أنه رأى آدم قاعدًا بين جمعين عظيمين، هما أرواح بنيه، فإذا نظر عن يمينه إلى أهل الجنة ضحك، وإذا نظر عن شماله إلى أهل النار بكى.
 
   ثم ذُهب به إلى سدرة المنتهى، فإذا ورقها كآذان الفيلة وثمرها كالقلال، فلما غشيها من أمر الله ما غشي تغيّرت، فما يستطيع أحد من الخلق أن يصف حسنها. وبلغ مستوى يسمع فيه صريف الأقلام، وفُرضت عليه وعلى أمته خمسون صلاة كل يوم.
 

@@ -17,6 +17,8 @@ body_en: |
 
   Umar arranged to meet Ayyash ibn Abi Rabi‘a and Hisham ibn al-As outside the city at dawn; if one failed to appear, the others were to take it that he had been caught and go on. Hisham did not come. Ayyash reached Quba, but his half-brother Abu Jahl followed with a tale that their mother had vowed not to comb her hair or sit in the shade until she saw him. Against Umar’s advice he turned back, and was brought into Makkah in bonds.
 
+  Both men gave way under pressure, and it was widely thought that no repentance could undo that. When verses were later revealed telling those who had wronged themselves not to despair of God’s mercy, Umar wrote them out in his own hand and sent them to Hisham. He read them over and over at Dhu Tuwa until he understood that they were meant for people like him.
+
   In the end, apart from the imprisoned, the sick and the weak, only the Prophet ﷺ, Abu Bakr and Ali remained. The Prophet ﷺ was waiting for permission to leave.
 body_ar: |
   أخبر النبي ﷺ المسلمين أنه أُري دار هجرتهم، أرضًا ذات نخل بين حرّتين. ولما اشتد عليهم الأذى بعد البيعة وجّههم إلى يثرب، وقال: «إن الله عز وجل قد جعل لكم إخوانًا ودارًا تأمنون بها». فخرجوا جماعة بعد جماعة يخفون أمرهم، وآواهم الأنصار في دورهم.
@@ -24,6 +26,8 @@ body_ar: |
   ورحلت أسر بأكملها، حتى مر عتبة بن ربيعة بدار بني جحش فتنفس الصعداء حين رأى أبوابها تخفق وليس فيها ساكن. ويروي ابن هشام أن قريشًا اعترضت صهيبًا رضي الله عنه، وقالت إنه جاءها فقيرًا فلن يخرج بماله. فسألهم: أيخلّون سبيله إن جعله لهم؟ قالوا: نعم. فلما بلغ ذلك النبي ﷺ قال: «ربح صهيب».
 
   وتواعد عمر وعياش بن أبي ربيعة وهشام بن العاص رضي الله عنهم أن يصبحوا في موضع خارج مكة، فمن لم يأتِ فقد حُبس، وليمضِ صاحباه. فحُبس هشام، وبلغ عياش قباء، فلحقه أبو جهل، وهو أخوه لأمه، وزعم له أن أمه نذرت ألا تمتشط ولا تستظل حتى تراه. فرجع معه مخالفًا نصيحة عمر، فأُدخل مكة موثقًا.
+
+  وفُتن الرجلان تحت الأذى، وكان الناس يرون أن من افتتن لا توبة له. فلما نزلت بعد ذلك آيات تنهى الذين أسرفوا على أنفسهم عن القنوط من رحمة الله، كتبها عمر بيده في صحيفة وبعث بها إلى هشام، فجعل يرددها بذي طوى حتى فهم أنها نزلت فيه وفي أمثاله.
 
   ولم يبقَ بمكة آخر الأمر، سوى المحبوس والمريض والضعيف، إلا النبي ﷺ وأبو بكر وعلي رضي الله عنهما، والنبي ﷺ ينتظر أن يؤذن له في الخروج.
 caveat_en: >-
@@ -55,3 +59,6 @@ sources:
   - collection: ibn_sad
     reference: '1/175'
     search_phrase: أو مفتون محبوس أو مريض
+  - collection: ibn_hisham
+    reference: '1/476'
+    search_phrase: فكتبتها بيدي في صحيفة

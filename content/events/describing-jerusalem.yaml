@@ -14,17 +14,21 @@ body_en: |
 
   They put him to the test in the Hijr, with questions about Jerusalem. They asked about details that he had not fixed in his memory, and he said later that he had never felt such distress. Then God raised the place before his eyes. He stood looking at it and describing its features, and there was nothing they asked that he did not answer.
 
+  A weaker report, from his cousin Umm Hani, says that he offered evidence from the road as well. He had passed a caravan that was even then coming down the pass of al-Tan‘im, led by a grey camel carrying two sacks, one of them black. People raced to the pass, the report says, and the first thing that met them was that camel.
+
   People had meanwhile hurried to Abu Bakr, Ibn Ishaq relates, to see what he would make of his friend now. At first he thought that they were lying. Assured that they were not, he said, “If he said it, he has told the truth.” He already believed that news came to the Prophet ﷺ from heaven in an hour of the night or day, and that was a greater distance. According to this report, it was on that day that the Prophet ﷺ named him al-Siddiq, the one who affirms the truth.
 body_ar: |
   لما أصبح النبي ﷺ أخبر قريشًا بمسراه، فاستنكره أكثرهم، وقالوا إن العير تسير شهرًا إلى الشام وشهرًا في رجوعها، أفيذهب هو ويرجع في ليلة واحدة؟ ويروي ابن إسحاق أن ناسًا ممن كانوا أسلموا ارتدوا يومئذ.
 
   وامتحنوه في الحِجر بأسئلة عن بيت المقدس، فسألوه عن أشياء لم يكن قد أثبتها. قال ﷺ: «فكُربت كربة ما كُربت مثله قط». فرفعه الله له ينظر إليه، فقام يخبرهم عن علاماته، لا يسألونه عن شيء إلا أنبأهم به.
 
+  وفي رواية أضعف، عن ابنة عمه أم هانئ رضي الله عنها، أنه ذكر لهم علامة من الطريق أيضًا: عيرًا مر بها، وهي الآن تنحدر من ثنية التنعيم، يتقدمها جمل رمادي عليه غرارتان إحداهما سوداء. وتقول الرواية إن القوم تسابقوا إلى الثنية، فكان ذلك الجمل أول ما لقيهم.
+
   وكان الناس، فيما يروي ابن إسحاق، قد ذهبوا إلى أبي بكر رضي الله عنه لينظروا ما يقول في صاحبه. فظن أولًا أنهم يكذبون عليه، فلما أكدوا له الخبر قال: «والله لئن كان قاله لقد صدق». وذكر أنه يصدّقه في أن الخبر يأتيه من السماء في ساعة من ليل أو نهار، وذلك أبعد مما يعجبون منه. وفي هذه الرواية أن النبي ﷺ سمّاه يومئذ الصدّيق.
 caveat_en: >-
-  The questioning in the Hijr is in al-Bukhari and Muslim. The crowd’s reaction and the origin of Abu Bakr’s title come through al-Hasan al-Basri, of the next generation, who does not name his source.
+  The questioning in the Hijr is in al-Bukhari and Muslim. The crowd’s reaction and the origin of Abu Bakr’s title come through al-Hasan al-Basri, of the next generation, who does not name his source. The report of the caravan is not established.
 caveat_ar: >-
-  سؤال قريش في الحِجر ثابت في الصحيحين. أما موقف الناس وسبب تلقيب أبي بكر فمن رواية الحسن البصري، وهو تابعي لم يسمّ من حدّثه.
+  سؤال قريش في الحِجر ثابت في الصحيحين. أما موقف الناس وسبب تلقيب أبي بكر فمن رواية الحسن البصري، وهو تابعي لم يسمّ من حدّثه. وخبر العير غير ثابت.
 sources:
   - collection: bukhari
     reference: '3886'
@@ -41,6 +45,12 @@ sources:
   - collection: ibn_hisham
     reference: '1/399'
     search_phrase: لئن كان قاله لقد صدق
+  - collection: ibn_hisham
+    reference: '1/402'
+    search_phrase: آية ذلك أني مررت بعير
+  - collection: ibn_hisham
+    reference: '1/403'
+    search_phrase: يقدمها جمل أورق
 verses:
   - surah: 17
     ayah: 60

@@ -51,3 +51,6 @@ sources:
   - collection: bukhari
     reference: '1681'
     search_phrase: أن تدفع قبل حطمة الناس
+  - collection: ibn_hisham
+    reference: '1/369'
+    search_phrase: على امرأته سودة بنت زمعة

@@ -16,6 +16,8 @@ body_en: |
 
   Usayd then contrived to send Sa‘d himself, who arrived just as angry, received the same offer and was won in the same way. He went back to his clan and asked what they thought of him. He was their chief, they said, and the wisest of them. He declared that he would not speak to any man or woman among them until they believed in God and His messenger. By evening they all had.
 
+  It was in these early days that the Muslims of Yathrib first gathered for the Friday prayer. Ka‘b ibn Malik, when old and blind, used to pray for As‘ad whenever he heard the Friday call. His son asked why. As‘ad, he said, was the first to gather them for it, and they had been forty men.
+
   Mus‘ab carried on until, a few clans of Aws apart, every quarter of the two tribes had Muslim men and women in it.
 body_ar: |
   بعث النبي ﷺ مع الاثني عشر مصعب بن عمير رضي الله عنه، يقرئهم القرآن ويفقّههم في الدين. فنزل على أسعد بن زرارة رضي الله عنه، وعُرف بالمقرئ، وكان يصلي بهم، لأن الأوس والخزرج كره بعضهم أن يؤمه بعض.
@@ -23,6 +25,8 @@ body_ar: |
   ويروي ابن إسحاق أنهما جلسا يومًا في بستان ومعهما نفر ممن أسلم، فبعث سعد بن معاذ صاحبَه أسيد بن حضير ليزجرهما، وهما يومئذ سيدا بني عبد الأشهل ولم يسلما بعد. فوقف أسيد عليهما بحربته يتهمهما بتسفيه الضعفاء، فقال مصعب: «أوَتجلس فتسمع، فإن رضيت أمرًا قبلته، وإن كرهته كُفّ عنك ما تكره؟». قال: «أنصفت»، وركز حربته وجلس. فعرفا الإسلام في وجهه قبل أن يتكلم.
 
   ثم احتال أسيد حتى جاء سعد بنفسه مغضبًا، فسمع العرض نفسه، وأسلم كما أسلم صاحبه، رضي الله عنهما. ورجع إلى قومه فسألهم عن مكانه فيهم، فقالوا: سيدنا وأفضلنا رأيًا. فأعلن أن كلام رجالهم ونسائهم عليه حرام حتى يؤمنوا بالله ورسوله، فما أمسوا حتى أسلموا جميعًا.
+
+  وفي تلك الأيام الأولى اجتمع مسلمو يثرب لصلاة الجمعة أول مرة. وكان كعب بن مالك رضي الله عنه، بعد أن كبر وذهب بصره، لا يسمع أذان الجمعة إلا دعا لأسعد واستغفر له. فسأله ابنه عن ذلك، فقال إنه أول من جمّع بهم في المدينة، وكانوا يومئذ أربعين رجلًا.
 
   وأقام مصعب يدعو حتى لم تبقَ دار من دور القبيلتين إلا وفيها مسلمون ومسلمات، سوى بطون قليلة من الأوس.
 caveat_en: >-

@@ -20,6 +20,8 @@ body_en: |
 
   At daybreak the chiefs of Quraysh came asking about a rumour. The idolaters of Yathrib swore, in good faith, that nothing had happened, while the Muslims looked at one another. By the time Quraysh knew better, the pilgrims had left, and the pursuers seized only Sa‘d ibn Ubada.
 
+  They tied Sa‘d’s hands to his neck and dragged him into Makkah by the hair, beating him as they went. A bystander took pity and asked whether he had no claim on anyone in Quraysh. He had in fact protected the merchants of two Makkans in his own country. He called out their names, and they came and freed him.
+
   Ka‘b said long afterwards that he would not exchange that night for having been at Badr. Al-Bay‘a Mosque, first built in Abbasid times, marks the traditional spot, a short way from Jamrat al-Aqaba.
 body_ar: |
   أخذ مسلمو يثرب يتساءلون: حتى متى ندع رسول الله ﷺ يُطرد في جبال مكة ويُخاف؟ فلما جاء الموسم التالي خرجوا مع حجاج قومهم من المشركين، وواعدوه سرًّا عند العقبة في أوسط أيام التشريق.
@@ -31,6 +33,8 @@ body_ar: |
   ونبّههم رجل منهم إلى أن ذلك قد يكلفهم أموالهم وأشرافهم، فسألوا عما لهم إن وفوا، فقال: «الجنة». قالوا: ابسط يدك، فبايعوه. وأخرجوا بطلبه اثني عشر نقيبًا يكفلون قومهم، تسعة من الخزرج وثلاثة من الأوس. وعرض أحدهم أن يميلوا غدًا على أهل منى بأسيافهم، فقال: «لم نؤمر بذلك»، وردّهم إلى رحالهم.
 
   وفي الصباح جاء أشراف قريش يسألون عما بلغهم، فحلف مشركو يثرب أنه لم يكن شيء، وهم لا يعلمون، والمسلمون ينظر بعضهم إلى بعض. ولم تتحقق قريش من الخبر إلا وقد نفر الحجاج، فلم يظفر طالبوهم إلا بسعد بن عبادة رضي الله عنه.
+
+  فربطوا يديه إلى عنقه، وأدخلوه مكة يضربونه ويجذبونه بشعره. فرقّ له رجل منهم وسأله: أما بينه وبين أحد من قريش عهد؟ وكان سعد يحمي في بلده تجارة رجلين من أهل مكة، فهتف باسميهما، فجاءا وخلّصاه من أيديهم.
 
   وقال كعب بعد زمن طويل إنه ما يحب أن له بتلك الليلة مشهد بدر. ويقوم في الموضع المتوارث، قريبًا من جمرة العقبة، مسجد البيعة الذي يرجع بناؤه إلى العصر العباسي.
 caveat_en: >-
@@ -65,3 +69,6 @@ sources:
   - collection: azraqi
     reference: '2/206'
     search_phrase: يطرد في جبال مكة ويخاف
+  - collection: ibn_hisham
+    reference: '1/450'
+    search_phrase: فخلصا سعدا من أيديهم

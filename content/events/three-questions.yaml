@@ -16,12 +16,16 @@ body_en: |
   The Prophet ﷺ said that he would tell them the next day, and did not add “if God wills”. The next day brought nothing. Fifteen nights are said to have passed without revelation, while Makkah buzzed with talk of the promise and he grew more and more distressed.
 
   Then Jibril came with Surah al-Kahf, “The Cave”. It told the story of the young men who slept in the cave and that of the traveller, Dhu al-Qarnayn, and it reproached the Prophet ﷺ for wearing himself out with grief over his people. The third question was answered in Surah al-Isra: the spirit is God’s affair, and human beings have been given little knowledge. A shorter report from Ibn Abbas, in al-Tirmidhi, also has Quraysh obtaining that question from the Jews.
+
+  The surah also went back to the promise that he had made. It told him never to say that he would do something tomorrow without making it depend on the will of God, and to remember his Lord whenever he forgot.
 body_ar: |
   أرادت قريش أن تمتحن النبي ﷺ، فلجأت إلى أهل الكتاب. ويروي ابن إسحاق أنها بعثت النضر بن الحارث وعقبة بن أبي معيط إلى أحبار اليهود بيثرب ليصفا لهم أمره، فأشار الأحبار بأن يُسأل عن ثلاث: عن فتية ذهبوا في الدهر الأول، وعن رجل طوّاف بلغ مشارق الأرض ومغاربها، وعن الروح. فإن أجاب فهو نبي، وإلا فهو متقوّل.
 
   فوعدهم النبي ﷺ أن يخبرهم غدًا، ولم يقل: إن شاء الله. وجاء الغد ولم ينزل شيء، ويُذكر أن الوحي تأخر خمس عشرة ليلة، حتى أكثر أهل مكة الكلام في وعده، وحزن لذلك وشقّ عليه.
 
   ثم جاءه جبريل عليه السلام بسورة الكهف، وفيها خبر الفتية الذين ناموا في الكهف، وخبر الرجل الطوّاف ذي القرنين، وفيها عتاب له على شدة حزنه على قومه. وجاء جواب السؤال الثالث في سورة الإسراء: أن الروح من أمر الله، وأن الناس لم يؤتوا من العلم إلا قليلًا. وعند الترمذي رواية أقصر عن ابن عباس رضي الله عنهما، فيها أيضًا أن قريشًا أخذت هذا السؤال عن اليهود.
+
+  وعادت السورة كذلك إلى الوعد الذي قطعه لهم، فعلّمته ألا يقول لشيء إنه فاعله غدًا إلا أن يعلّق ذلك بمشيئة الله، وأن يذكر ربه إذا نسي.
 caveat_en: >-
   The full story, with the fifteen nights, lacks a sound chain of narrators and is undated. In al-Bukhari, Ibn Mas‘ud describes the question about the spirit being asked in Madinah; some scholars think that it was asked twice.
 caveat_ar: >-
@@ -46,6 +50,9 @@ sources:
   - collection: bukhari
     reference: '125'
     search_phrase: في خرب المدينة
+  - collection: ibn_hisham
+    reference: '1/306'
+    search_phrase: فيما سألوه عنه من أمر الرجل الطواف
 verses:
   - surah: 18
     ayah: 9

@@ -14,7 +14,9 @@ body_en: |
 
   Ibn Ishaq gives two accounts of how it happened. In the better known, Umar set out with his sword to kill the Prophet ﷺ, and learned on the way that his own sister Fatima and her husband Sa‘id had converted. He burst in on them and struck her. Ashamed at the sight of her blood, he asked for the page that they had been reading, the opening of Surah Ta Ha, and was won by it. He went on to the house by al-Safa where the Prophet ﷺ was, and declared his faith. In the other account he crept behind the covering of the Kaaba one night to overhear the Prophet ﷺ at prayer, wept at the Quran, and followed him into the street. God knows which it was, says Ibn Ishaq.
 
-  What came next is told in al-Bukhari by Umar’s son Abdullah, who watched from the roof as a boy. A crowd filled the valley and gathered at the house, shouting that Umar had abandoned his religion. It broke up only when al-As ibn Wa’il, a chief in a brocade coat, announced that Umar was under his protection.
+  He wanted it known. Ibn Ishaq relates that he asked who was the greatest gossip in Quraysh, and went and told him. The man ran to the mosque and shouted the news, and Umar fought those who set upon him until the sun was overhead.
+
+  In al-Bukhari, Umar’s son Abdullah describes the uproar, which he watched from the roof as a boy. A crowd filled the valley and gathered at the house, shouting that Umar had abandoned his religion. It broke up only when al-As ibn Wa’il, a chief in a brocade coat, announced that Umar was under his protection.
 
   Ibn Mas‘ud said that the Muslims had been unable to pray at the Kaaba until then. “We have been strong,” he said, “ever since Umar accepted Islam.”
 body_ar: |
@@ -22,7 +24,9 @@ body_ar: |
 
   ويورد ابن إسحاق في إسلامه روايتين. ففي أشهرهما أنه خرج بسيفه يريد قتل النبي ﷺ، فعلم في الطريق أن أخته فاطمة وزوجها سعيدًا رضي الله عنهما قد أسلما، فدخل عليهما وضربها. فلما رأى دمها ندم، وطلب الصحيفة التي كانا يقرآنها، وفيها صدر سورة طه، فأخذت بقلبه، ومضى إلى البيت الذي فيه النبي ﷺ عند الصفا فأعلن إيمانه. وفي الأخرى أنه دخل ليلةً تحت أستار الكعبة يتسمّع صلاة النبي ﷺ، فبكى لما سمع القرآن، وتبعه في الطريق. قال ابن إسحاق: «والله أعلم أي ذلك كان».
 
-  أما ما جرى بعدها فيرويه البخاري عن ابنه عبد الله رضي الله عنه، وكان غلامًا ينظر من فوق البيت: سال الوادي بالناس، واجتمعوا عند الدار يقولون إن عمر قد صبأ، ولم يتفرقوا حتى جاء العاص بن وائل، وعليه قباء من ديباج، فأعلن أنه في جواره.
+  وأحب عمر أن يُعرف إسلامه، فيروي ابن إسحاق أنه سأل عن أنقل قريش للحديث، فغدا عليه وأخبره. فأسرع الرجل إلى باب المسجد يصرخ بالخبر، وثار الناس إلى عمر، فما زال يقاتلهم ويقاتلونه حتى قامت الشمس على رؤوسهم.
+
+  ويروي البخاري خبر هياج الناس عن ابنه عبد الله رضي الله عنه، وكان غلامًا ينظر من فوق البيت: سال الوادي بالناس، واجتمعوا عند الدار يقولون إن عمر قد صبأ، ولم يتفرقوا حتى جاء العاص بن وائل، وعليه قباء من ديباج، فأعلن أنه في جواره.
 
   وذكر ابن مسعود رضي الله عنه أنهم لم يكونوا يقدرون على الصلاة عند الكعبة قبل ذلك، وقال: «ما زلنا أعزة منذ أسلم عمر».
 caveat_en: >-
@@ -67,6 +71,9 @@ sources:
   - collection: azraqi
     reference: '2/200'
     search_phrase: وفيه أسلم عمر بن الخطاب
+  - collection: ibn_hisham
+    reference: '1/349'
+    search_phrase: حتى قامت الشمس على رءوسهم
 verses:
   - surah: 20
     ayah: 1

@@ -34,6 +34,9 @@ sources:
     reference: '1/320'
     search_phrase: صبرا آل ياسر موعدكم الجنة
   - collection: ibn_hisham
+    reference: '1/496'
+    search_phrase: وقد أثقلوه باللبن
+  - collection: ibn_hisham
     reference: '1/497'
     search_phrase: ويح ابن سمية
 verses:

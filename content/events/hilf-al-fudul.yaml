@@ -14,7 +14,7 @@ body_en: |
 
   There they swore that whenever they found anyone wronged in Makkah, whether one of its people or a stranger, they would stand with him against the wrongdoer until his right was restored. The oath was to hold for as long as the sea could wet a tuft of wool. Quraysh named it the pact of al-Fudul.
 
-  Muhammad ﷺ, then twenty, was present, and he still honoured it as a prophet. “I witnessed a pact in the house of Abdullah ibn Jud‘an that I would not exchange for red camels,” he said, naming the Arabs’ most prized wealth, “and if I were called to it in Islam, I would answer.” Its name kept its force. In the time of Mu‘awiya, his grandson al-Husayn threatened to invoke it against a governor of Madinah in a dispute over property; others vowed to join him, and the governor gave him his due.
+  Muhammad ﷺ, then twenty, was present, and he still honoured it as a prophet. “I witnessed a pact in the house of Abdullah ibn Jud‘an that I would not exchange for red camels,” he said, naming the Arabs’ most prized wealth, “and if I were called to it in Islam, I would answer.” Its name kept its force. In the time of Mu‘awiya, al-Husayn ibn Ali threatened to invoke it against a governor of Madinah in a dispute over property; others vowed to join him, and the governor gave him his due.
 
   Al-Azraqi places the house at the mouth of the two lanes of Ajyad. Most of it was cleared when the caliph al-Mahdi enlarged al-Masjid al-Haram, and nothing of it stands today.
 body_ar: |
@@ -22,7 +22,7 @@ body_ar: |
 
   وهناك تعاهدوا ألا يجدوا بمكة مظلومًا، من أهلها أو من الغرباء، إلا قاموا معه على ظالمه حتى يُردّ إليه حقه، وأن يبقى عهدهم «ما بلّ بحرٌ صوفة». فسمّته قريش حلف الفضول.
 
-  وشهده محمد ﷺ وهو ابن عشرين، وظل يعظّمه بعد النبوة، فقال: «لقد شهدت في دار عبد الله بن جدعان حلفًا ما أحب أن لي به حُمر النَّعَم، ولو أُدعى به في الإسلام لأجبت»، وحمر النعم أنفس إبل العرب. وبقيت لاسم الحلف هيبته؛ ففي زمن معاوية رضي الله عنه هدّد سبطه الحسين رضي الله عنه بأن يدعو به على أمير المدينة في خصومة على مال، فحلف آخرون ليقومُنّ معه، فأنصفه الأمير.
+  وشهده محمد ﷺ وهو ابن عشرين، وظل يعظّمه بعد النبوة، فقال: «لقد شهدت في دار عبد الله بن جدعان حلفًا ما أحب أن لي به حُمر النَّعَم، ولو أُدعى به في الإسلام لأجبت»، وحمر النعم أنفس إبل العرب. وبقيت لاسم الحلف هيبته؛ ففي زمن معاوية رضي الله عنه هدّد الحسين بن علي رضي الله عنهما بأن يدعو به على أمير المدينة في خصومة على مال، فحلف آخرون ليقومُنّ معه، فأنصفه الأمير.
 
   ويحدد الأزرقي موضع الدار عند مدخل سكّتَي أجياد. وقد أُزيل أكثرها حين وسّع الخليفة المهدي المسجد الحرام، ولم يبقَ منها اليوم شيء.
 caveat_en: >-

@@ -12,7 +12,7 @@ aliases: [Waraqah ibn Nawfal, Warqa, Khadijah, Zammiluni, Namus, زملوني, �
 body_en: |
   The Prophet ﷺ came in to Khadija shaking. “Wrap me up, wrap me up,” he said, and they covered him until the terror had passed. Then he told her what had happened, and said, “I feared for myself.”
 
-  Her answer, as Aisha relates it, rested on the man she had known through fifteen years of marriage. “Never! By God, God will never disgrace you. You keep the ties of kinship, you speak the truth, you carry those who cannot carry themselves, you provide for the destitute, you welcome the guest and you help people through their misfortunes.”
+  Her answer, as Aisha relates it, rested on the man she had known through fifteen years of marriage. “No, take heart! By God, He will never disgrace you. You keep the ties of kinship, you speak the truth, you carry those who cannot carry themselves, you provide for the destitute, you welcome the guest and you help people through their misfortunes.”
 
   She took him to her cousin Waraqa ibn Nawfal, who had become a Christian before Islam and used to copy out passages of the Gospel. He was by now very old, and blind. “Cousin, listen to your brother’s son,” she said. Waraqa heard him out, and declared that this was the Namus, the bearer of revelation whom God had sent to Musa. “If only I were young,” he went on. “If only I could be alive when your people drive you out.”
 
@@ -20,7 +20,7 @@ body_en: |
 body_ar: |
   دخل النبي ﷺ على خديجة رضي الله عنها وهو يرتجف، فقال: «زمّلوني، زمّلوني»، فغطّوه حتى ذهب عنه الفزع. ثم أخبرها بما جرى، وقال: «لقد خشيت على نفسي».
 
-  فأجابته، كما تروي عائشة رضي الله عنها، بما عرفته منه في خمس عشرة سنة من الزواج: «كلا، والله لا يخزيك الله أبدًا؛ إنك لتصل الرحم، وتصدق الحديث، وتحمل الكَلّ، وتكسب المعدوم، وتقري الضيف، وتعين على نوائب الحق». والكَلّ هو العاجز عن القيام بأمره.
+  فأجابته، كما تروي عائشة رضي الله عنها، بما عرفته منه في خمس عشرة سنة من الزواج: «كلا، أبشر، فوالله لا يخزيك الله أبدًا، فوالله إنك لتصل الرحم، وتصدق الحديث، وتحمل الكَلّ، وتكسب المعدوم، وتقري الضيف، وتعين على نوائب الحق». والكَلّ هو العاجز عن القيام بأمره.
 
   ثم انطلقت به إلى ابن عمها ورقة بن نوفل، وكان قد تنصّر في الجاهلية، وكان يكتب من الإنجيل، وقد صار شيخًا كبيرًا وكُفّ بصره. فقالت له: «يا ابن عم، اسمع من ابن أخيك». فلما سمع منه قال إن هذا هو الناموس، أي صاحب الوحي، الذي أنزله الله على موسى عليه السلام. ثم تمنّى لو عاد شابًّا، وقال: «ليتني أكون حيًّا إذ يخرجك قومك».
 

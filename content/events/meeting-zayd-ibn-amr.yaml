@@ -8,7 +8,7 @@ place_name_ar: وادي بلدح غربي مكة
 title_en: Meeting Zayd ibn Amr
 title_ar: لقاؤه زيد بن عمرو بن نفيل
 hijri_text_en: Before 13 BH
-hijri_text_ar: قبل سنة 13 قبل الهجرة
+hijri_text_ar: قبل البعثة (13 قبل الهجرة)
 greg_text_en: Before 610 CE
 greg_text_ar: قبل 610 م
 aliases: [Zaid ibn Amr ibn Nufayl, Hanif, Baldah, الحنفاء, الحنيفية, بلدح]

@@ -6,7 +6,7 @@ location_certainty: approximate
 title_en: Standing at Arafat before Islam
 title_ar: وقوفه بعرفة قبل البعثة
 hijri_text_en: Before 13 BH
-hijri_text_ar: قبل سنة 13 قبل الهجرة
+hijri_text_ar: قبل البعثة (13 قبل الهجرة)
 greg_text_en: Before 610 CE
 greg_text_ar: قبل 610 م
 aliases: [Hums, Jubayr ibn Mutim, Arafah, الحمس, جبير بن مطعم, عرفات]

@@ -40,6 +40,9 @@ sources:
     reference: '1/188'
     search_phrase: غلام لها يقال له ميسرة
   - collection: ibn_sad
+    reference: '1/103'
+    search_phrase: وقد اشتد الزمان علينا
+  - collection: ibn_sad
     reference: '1/104'
     search_phrase: حتى قدما بصرى من الشام
   - collection: ibn_sad

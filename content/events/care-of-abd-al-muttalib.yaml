@@ -22,9 +22,9 @@ body_ar: |
 
   وكان يُبسط لعبد المطلب فراش في ظل الكعبة، فيجلس بنوه حوله حتى يخرج إليهم، لا يجلس عليه أحد منهم إجلالًا له. فيأتي محمد ﷺ، وهو غلام قد اشتدّ عوده، فيجلس عليه، فيأخذه أعمامه ليؤخروه، فيقول عبد المطلب: «دعوا ابني، فوالله إن له لشأنًا». ويذكر ابن إسحاق أنه كان يُجلسه بعد ذلك إلى جانبه، ويمسح ظهره بيده، ويسرّه كل ما يراه يصنع.
 caveat_en: >-
-  These scenes come from the early biographers, without a full chain of narrators.
+  The scenes of the boy with his grandfather come from the early biographers, without a full chain of narrators.
 caveat_ar: >-
-  هذه الأخبار من رواية أهل السيرة، وليس لها إسناد متصل.
+  أخباره مع جده من رواية أهل السيرة، وليس لها إسناد متصل.
 sources:
   - collection: ibn_hisham
     reference: '1/168'

@@ -22,9 +22,9 @@ body_ar: |
 
   ويُذكر أنه نزل على كلثوم بن هدم، وكان يجلس للناس في بيت سعد بن خيثمة رضي الله عنهما. وهناك لحق به علي رضي الله عنه، وهناك أسّس مسجدًا وصلى فيه. ولم ينقطع عنه بعد انتقاله إلى المدينة؛ فقد ذكر ابن عمر رضي الله عنهما أنه كان يأتي مسجد قباء كل سبت ماشيًا وراكبًا. وقد أُعيد بناؤه مرارًا، وهو اليوم مسجد أبيض كبير في جنوب المدينة.
 caveat_en: >-
-  He stayed four days according to Ibn Ishaq, and fourteen nights according to Anas in al-Bukhari. Al-Bukhari’s account calls Quba the mosque founded on piety, while a hadith in Muslim applies that description to the Prophet’s Mosque.
+  He stayed four days according to Ibn Ishaq, and fourteen nights according to Anas in al-Bukhari. Al-Bukhari’s account calls Quba the mosque founded on piety, while a hadith in Muslim applies that description to the Prophet’s Mosque. The verse below was revealed years later, and opens by rejecting a different mosque, built to cause division.
 caveat_ar: >-
-  أقام بقباء أربعة أيام عند ابن إسحاق، وأربع عشرة ليلة في حديث أنس عند البخاري. وفي رواية البخاري أن مسجد قباء هو الذي أُسّس على التقوى، وفي حديث عند مسلم أنه المسجد النبوي.
+  أقام بقباء أربعة أيام عند ابن إسحاق، وأربع عشرة ليلة في حديث أنس عند البخاري. وفي رواية البخاري أن مسجد قباء هو الذي أُسّس على التقوى، وفي حديث عند مسلم أنه المسجد النبوي. والآية المذكورة نزلت بعد ذلك بسنين، وأولها في النهي عن مسجد آخر هو مسجد الضرار.
 sources:
   - collection: bukhari
     reference: '3906'
@@ -51,4 +51,4 @@ verses:
   - surah: 9
     ayah: 108
     relation: related
-    meaning_en: Never stand to pray there. A mosque founded on piety from the first day has more right to your standing in it. In it are men who love to purify themselves, and God loves those who keep themselves pure.
+    meaning_en: Never stand to pray in that rival mosque. A mosque founded on piety from the first day has more right to your standing in it. In it are men who love to purify themselves, and God loves those who keep themselves pure.

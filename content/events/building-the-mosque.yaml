@@ -10,7 +10,7 @@ greg_text_en: 622–623 CE
 greg_text_ar: 622–623 م
 aliases: [Masjid al-Nabawi, Masjid Nabawi, Ammar, Medina, مسجد الرسول, سهل وسهيل]
 body_en: |
-  The ground where the camel had knelt belonged to two orphans of Banu al-Najjar, Sahl and Suhayl, and some of the Muslims were already using it for prayer. The Prophet ﷺ asked its price. The boys wanted to make him a gift of it, and Anas remembered the elders of the clan saying that they would seek payment from God alone.
+  The ground where the camel had knelt belonged to two orphans of Banu al-Najjar, Sahl and Suhayl, and some of the Muslims were already using it for prayer. The Prophet ﷺ asked its price. The boys wanted to make him a gift of it, and Anas remembered the elders of the clan saying that they would seek payment from God alone. Ibn Sa‘d relates that he insisted on buying it, for ten dinars in one report.
 
   The plot held some palms, some ruins and old pagan graves. The graves were removed, the ruins levelled and the palms felled, and the trunks were set in a row on the side facing the direction of prayer. The doorposts were of stone. Ibn Umar described the finished building: walls of mud brick, pillars of palm trunk and a roof of palm branches.
 
@@ -18,7 +18,7 @@ body_en: |
 
   Abu Bakr left the mosque as it was. Umar enlarged it in the same materials, and Uthman rebuilt it in carved stone with a teak roof. The original area now lies within the southern part of a vastly larger building.
 body_ar: |
-  كانت الأرض التي بركت فيها الناقة ليتيمين من بني النجار، هما سهل وسهيل، وكان بعض المسلمين يصلّون فيها من قبل. فسأل النبي ﷺ عن ثمنها، فأراد الغلامان أن يهباها له، ويذكر أنس رضي الله عنه أن وجوه بني النجار قالوا إنهم لا يطلبون ثمنها إلا من الله.
+  كانت الأرض التي بركت فيها الناقة ليتيمين من بني النجار، هما سهل وسهيل، وكان بعض المسلمين يصلّون فيها من قبل. فسأل النبي ﷺ عن ثمنها، فأراد الغلامان أن يهباها له، ويذكر أنس رضي الله عنه أن وجوه بني النجار قالوا إنهم لا يطلبون ثمنها إلا من الله. ويروي ابن سعد أنه أبى إلا أن يشتريها، وفي رواية أن ثمنها عشرة دنانير.
 
   وكان فيها نخل وخرائب وقبور للمشركين، فنُبشت القبور وسُوّيت الخرائب وقُطع النخل، وصُفّت جذوعه في جهة القبلة، وجُعل جانبا الباب من الحجارة. ووصف ابن عمر رضي الله عنهما البناء بعد تمامه: جدرانه من اللَّبِن، وأعمدته من خشب النخل، وسقفه من الجريد.
 
@@ -44,3 +44,6 @@ sources:
   - collection: ibn_hisham
     reference: '1/498'
     search_phrase: ثم انتقل إلى مساكنه
+  - collection: ibn_sad
+    reference: '1/184'
+    search_phrase: فابتاعه منهما بعشرة دنانير

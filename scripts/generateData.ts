@@ -1,9 +1,12 @@
+import { generateCities } from './cities/generateCities';
 import { buildContent } from './content/buildContent';
 import { reportProblems } from './content/commandLine';
 import { writeContent } from './content/writeContent';
 
 const CONTENT_DIRECTORY = 'content';
 const OUTPUT_DIRECTORY = 'generated';
+
+generateCities(OUTPUT_DIRECTORY);
 
 const { payload, problems } = buildContent(CONTENT_DIRECTORY);
 if (payload) {

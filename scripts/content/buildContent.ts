@@ -11,9 +11,9 @@ import { readSiteTable } from './input/siteTable';
 import { getValues } from './input/sourceRecord';
 import { readVersionFile } from './input/versionFile';
 
-export { formatProblem, type ContentProblem } from './contentProblem';
+export { formatProblem } from './contentProblem';
 
-export type BuildResult = { payload: ContentPayload; problems: [] } | { payload: null; problems: ContentProblem[] };
+type BuildResult = { payload: ContentPayload; problems: [] } | { payload: null; problems: ContentProblem[] };
 
 /** Validates the editor's files in `contentDirectory` and builds the payload that the app reads. */
 export function buildContent(contentDirectory: string): BuildResult {

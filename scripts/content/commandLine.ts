@@ -1,11 +1,16 @@
 import { formatProblem, removeControlCharacters, type ContentProblem } from './contentProblem';
 
-export const CONTENT_DIRECTORY_OPTION = { 'content-directory': { type: 'string', default: 'content' } } as const;
+export const CONTENT_DIRECTORY_OPTION = { content: { type: 'string', default: 'content' } } as const;
 
 /** Prints `problems` and sets a failing exit code. */
 export function reportProblems(problems: ContentProblem[], outcome: string): void {
   for (const problem of problems) console.error(formatProblem(problem));
   console.error(`\n${problems.length} ${problems.length === 1 ? 'problem' : 'problems'} found. ${outcome}`);
+  process.exitCode = 1;
+}
+
+export function reportUsageError(message: string, usage: string): void {
+  console.error(`${removeControlCharacters(message)}\nUsage: ${usage}`);
   process.exitCode = 1;
 }
 
@@ -15,7 +20,6 @@ export function runCommand(usage: string, command: () => void): void {
     command();
   } catch (error) {
     if (!(error instanceof Error && 'code' in error)) throw error;
-    console.error(`${removeControlCharacters(error.message)}\nUsage: ${usage}`);
-    process.exitCode = 1;
+    reportUsageError(error.message, usage);
   }
 }

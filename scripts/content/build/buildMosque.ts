@@ -17,24 +17,14 @@ function findEventIds(row: MosqueRow, { events, sites }: MosqueContext): string[
   return events.filter((event) => row.event_ids.includes(event.id) || isAtMosque(event)).map((event) => event.id);
 }
 
-/** Adds "Masjid Al-Nur" for "Al-Nur Mosque", unless the name or an alias already has the word. */
-function buildAliases({ name_en, aliases }: MosqueRow): string[] {
-  if ([name_en, ...aliases].some((name) => /masjid/i.test(name))) return aliases;
-  return [...aliases, `Masjid ${name_en.replace(/^Mosque of (the )?| Mosque\b/, '')}`];
-}
-
 export function buildMosque(row: MosqueRow, context: MosqueContext): Mosque {
   const defaultDescription = describeMosque(row);
-  const eventIds = findEventIds(row, context);
-  const { event_ids: _eventIds, is_historic, ...fields } = row;
   return mosqueSchema.parse({
-    ...fields,
+    ...row,
     district: row.district ?? '',
     description: row.description ?? defaultDescription.en,
     description_ar: row.description_ar ?? defaultDescription.ar,
-    aliases: buildAliases(row),
+    event_ids: findEventIds(row, context),
     updated_at: context.updatedAt,
-    ...(is_historic && { is_historic }),
-    ...(eventIds.length > 0 && { event_ids: eventIds }),
   });
 }

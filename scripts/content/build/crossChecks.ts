@@ -12,7 +12,7 @@ interface ContentRecords {
   journeys: SourceRecord<Journey>[];
 }
 
-export function findRepeatedValues<Value>(records: SourceRecord<Value>[], field: keyof Value): ContentProblem[] {
+function findRepeatedValues<Value>(records: SourceRecord<Value>[], field: keyof Value): ContentProblem[] {
   const firstRecords = new Map<unknown, SourceRecord<Value>>();
   const problems: ContentProblem[] = [];
   for (const record of records) {

@@ -5,7 +5,7 @@ import { createFailure, type ReadResult } from './sourceRecord';
 /** The non-empty cells of a row, by column name. */
 export type CsvRow = Record<string, string>;
 
-export interface CsvTable extends ReadResult<CsvRow> {
+interface CsvTable extends ReadResult<CsvRow> {
   columns: string[];
 }
 

@@ -77,7 +77,7 @@ export function requireBoth<Field extends string>(
   };
 }
 
-export function isNearMakkah({ lat, lng }: Coordinates, maxDistanceKm: number): boolean {
+export function isNearMakkah ({ lat, lng }: Coordinates, maxDistanceKm: number): boolean {
   const isInRange = Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
   return isInRange && computeDistanceMeters(KAABA_COORDINATES, { lat, lng }) <= maxDistanceKm * 1000;
 }

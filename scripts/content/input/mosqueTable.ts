@@ -9,7 +9,6 @@ import {
   describeCoordinateError,
   englishTextSchema,
   idSchema,
-  requireBoth,
   textSchema,
 } from './fieldSchemas';
 import { validateRecords, type ReadResult } from './sourceRecord';
@@ -17,6 +16,7 @@ import { readTextFile } from './textFile';
 
 export const MOSQUES_FILE = 'mosques.csv';
 export const MAX_MOSQUE_DISTANCE_KM = 100;
+export const OSM_ID_PATTERN = /^(node|way|relation)\/\d+$/;
 
 export const mosqueFieldsSchema = z.object({
   id: idSchema,
@@ -29,7 +29,7 @@ export const mosqueFieldsSchema = z.object({
   osm_id: z
     .string()
     .toLowerCase()
-    .regex(/^(node|way|relation)\/\d+$/, 'must be an OpenStreetMap id, such as way/112317307')
+    .regex(OSM_ID_PATTERN, 'must be an OpenStreetMap id, such as way/112317307')
     .optional(),
   model_written: createListCellSchema(z.enum(['name_en', 'name_ar'])),
   aliases: createListCellSchema(textSchema),
@@ -42,8 +42,6 @@ export const mosqueFieldsSchema = z.object({
 export const MOSQUE_COLUMNS = Object.keys(mosqueFieldsSchema.shape);
 
 const mosqueRowSchema = mosqueFieldsSchema
-  .superRefine(requireBoth('district', 'district_ar'))
-  .superRefine(requireBoth('description', 'description_ar'))
   .superRefine((row, context) => {
     const message = describeCoordinateError(row, MAX_MOSQUE_DISTANCE_KM);
     if (message) context.addIssue({ code: 'custom', path: ['lat'], message });

@@ -8,8 +8,6 @@ export interface Vector3 {
 }
 
 const UPRIGHT_PITCH_SINE = Math.sin(convertToRadians(60));
-const MIN_EARTH_FIELD_MICROTESLA = 22;
-const MAX_EARTH_FIELD_MICROTESLA = 67;
 const MAX_FIELD_DEVIATION_RATIO = 0.15;
 
 function computeLength({ x, y, z }: Vector3): number {
@@ -37,10 +35,8 @@ export function computeMagneticHeading(magneticField: Vector3, up: Vector3): num
   return normalizeDegrees(convertToDegrees(radians));
 }
 
-/** Compares `magneticField` (µT) with the local `expectedMicrotesla`, or with the Earth's range if null. */
-export function isFieldStrengthPlausible(magneticField: Vector3, expectedMicrotesla: number | null): boolean {
-  const microtesla = computeLength(magneticField);
-  return expectedMicrotesla === null
-    ? microtesla >= MIN_EARTH_FIELD_MICROTESLA && microtesla <= MAX_EARTH_FIELD_MICROTESLA
-    : Math.abs(microtesla - expectedMicrotesla) <= expectedMicrotesla * MAX_FIELD_DEVIATION_RATIO;
+/** A `magneticField` (µT) far from the Earth's local strength means interference or a lost calibration. */
+export function isFieldStrengthPlausible(magneticField: Vector3, expectedMicrotesla: number): boolean {
+  const deviationMicrotesla = Math.abs(computeLength(magneticField) - expectedMicrotesla);
+  return deviationMicrotesla <= expectedMicrotesla * MAX_FIELD_DEVIATION_RATIO;
 }

@@ -44,8 +44,8 @@ export function buildCityTable(geoNamesCities: GeoNamesCity[]): CityTable {
     parent_rows: Object.fromEntries(
       [...parents].map(([city, parent]) => [findRow(city.id), findRow(parent.id)]),
     ),
-    name_keys: cities.map((city) => city.nameKeys.join(KEY_SEPARATOR)),
-    alternate_keys: cities.map((city) => city.alternateKeys.join(KEY_SEPARATOR)),
+    name_keys: buildSparseColumn(cities, (city) => joinKeys(city.nameKeys, city.nameEn.toLowerCase())),
+    alternate_keys: buildSparseColumn(cities, (city) => joinKeys(city.alternateKeys, '')),
     rows_by_prefix: buildPrefixIndex(cities),
     suggested_rows: Object.values(SUGGESTED_CITY_IDS).map(findRow),
   };
@@ -58,6 +58,12 @@ function buildSparseColumn(
   return Object.fromEntries(
     cities.map((city, row) => [row, getValue(city)]).filter(([, value]) => value !== undefined),
   );
+}
+
+/** Returns nothing when the joined keys equal `defaultValue`, which the app derives by itself. */
+function joinKeys(keys: string[], defaultValue: string): string | undefined {
+  const joinedKeys = keys.join(KEY_SEPARATOR);
+  return joinedKeys === defaultValue ? undefined : joinedKeys;
 }
 
 function buildZoneColumns(cities: NamedCity[]): Pick<CityTable, 'zones' | 'zone_indexes'> {

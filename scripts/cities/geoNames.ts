@@ -36,8 +36,7 @@ export function readGeoNamesCities(): GeoNamesCity[] {
   return readFileSync(filePath, 'utf8')
     .trimEnd()
     .split('\n')
-    .map((line) => line.split('\t'))
-    .filter((fields) => Number(fields[COLUMNS.population]) >= MIN_POPULATION)
+    .filter((line) => Number(line.split('\t')[COLUMNS.population]) >= MIN_POPULATION)
     .map(parseCity)
     .sort((first, second) => second.population - first.population);
 }
@@ -51,7 +50,8 @@ export function getRegionKey(city: GeoNamesCity): string {
   return `${city.countryCode}.${city.regionCode}`;
 }
 
-function parseCity(fields: string[]): GeoNamesCity {
+function parseCity(line: string): GeoNamesCity {
+  const fields = line.split('\t');
   const readField = (column: keyof typeof COLUMNS): string => fields[COLUMNS[column]] ?? '';
   return {
     id: Number(readField('id')),

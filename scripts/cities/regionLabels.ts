@@ -23,7 +23,9 @@ export function buildRegionLabels(cities: NamedCity[]): Map<NamedCity, string> {
 
 /** The data has no names of regions, so a region goes by its letter code ("IL") or else by its capital. */
 function findRegionName(city: NamedCity, regionCities: NamedCity[]): string | undefined {
-  return /^[A-Z]{2,}$/.test(city.regionCode) ? city.regionCode : regionCities.find(isCapital)?.nameEn;
+  if (/^[A-Z]{2,}$/.test(city.regionCode)) return city.regionCode;
+  const capital = regionCities.find(isCapital);
+  return capital && `${capital.nameEn} region`;
 }
 
 function formatCoordinates({ lat, lng }: NamedCity): string {

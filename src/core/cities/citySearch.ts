@@ -3,7 +3,7 @@ import { readCell, readCity, type City, type CityTable } from './cityTable';
 import { KEY_SEPARATOR, PREFIX_LENGTH, splitCityWords } from './nameKeys';
 
 /** Kinds of match, best first. Within a rank, the larger city comes first. */
-const RANKS = { name: 0, alternateName: 1, nameWords: 2, nameWordStarts: 3, alternateWordStarts: 4 };
+const RANKS = { name: 0, alternateName: 1, nameWordStarts: 2, alternateWordStarts: 3 };
 
 /** Returns at most `limit` cities with a word starting with each word of `query`, best first. */
 export function searchCities(table: CityTable, query: string, limit: number): City[] {
@@ -12,7 +12,8 @@ export function searchCities(table: CityTable, query: string, limit: number): Ci
 
   const rowsByRank: number[][] = [];
   for (const row of listCandidateRows(table, terms)) {
-    const rank = rankMatch(readCell(table.name_keys, row), readCell(table.alternate_keys, row), terms);
+    const nameKeys = table.name_keys[row] ?? readCell(table.names_en, row).toLowerCase();
+    const rank = rankMatch(nameKeys, table.alternate_keys[row] ?? '', terms);
     if (rank !== undefined) (rowsByRank[rank] ??= []).push(row);
   }
   return rowsByRank
@@ -41,7 +42,6 @@ function rankMatch(nameKeys: string, alternateKeys: string, terms: string[]): nu
   if (names.includes(phrase)) return RANKS.name;
   if (alternates.includes(phrase)) return RANKS.alternateName;
   const nameText = ` ${names.join(' ')} `;
-  if (terms.every((term) => nameText.includes(` ${term} `))) return RANKS.nameWords;
   if (terms.every((term) => nameText.includes(` ${term}`))) return RANKS.nameWordStarts;
   const fullText = nameText + alternates.join(' ');
   return terms.every((term) => fullText.includes(` ${term}`)) ? RANKS.alternateWordStarts : undefined;

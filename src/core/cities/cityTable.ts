@@ -34,10 +34,13 @@ export interface CityTable {
   zones: CityZone[];
   /** For a district or a borough, the row of the city that contains it. */
   parent_rows: SparseColumn<number>;
-  /** The displayed names and GeoNames' own, folded and joined by `KEY_SEPARATOR`. */
-  name_keys: string[];
+  /**
+   * The displayed names and GeoNames' own, folded and joined by `KEY_SEPARATOR`. Left out where that is just
+   * the English name in lower case.
+   */
+  name_keys: SparseColumn<string>;
   /** Other spellings, in the same form. */
-  alternate_keys: string[];
+  alternate_keys: SparseColumn<string>;
   /** For the first characters of a word, the ascending rows that have such a word. */
   rows_by_prefix: Partial<Record<string, number[]>>;
   suggested_rows: number[];

@@ -3,7 +3,7 @@ import { computeDistanceMeters } from '../geo/greatCircle';
 import { readCell, readCity, UNITS_PER_DEGREE, type City, type CityTable } from './cityTable';
 
 /** Rounded down, so that a difference in latitude never overstates a distance. */
-const METERS_PER_LAT_UNIT = 111_000 / UNITS_PER_DEGREE;
+const METERS_PER_LAT_DEGREE = 111_000;
 
 export interface NearestCity {
   city: City;
@@ -18,18 +18,21 @@ export function findNearestCity(table: CityTable, coordinates: Coordinates): Nea
 }
 
 function findNearestRow({ lats, lngs }: CityTable, origin: Coordinates): number {
-  const originLat = origin.lat * UNITS_PER_DEGREE;
   let nearestRow = 0;
   let nearestMeters = Infinity;
-  lats.forEach((lat, row) => {
-    // Latitude alone rules out nearly every row, with no trigonometry.
-    if (Math.abs(lat - originLat) * METERS_PER_LAT_UNIT >= nearestMeters) return;
+  // A city outside this band of latitudes cannot be nearer, which rules out most rows with no trigonometry.
+  let minLat = -Infinity;
+  let maxLat = Infinity;
+  for (let row = 0; row < lats.length; row++) {
+    const lat = lats[row];
+    if (lat === undefined || lat < minLat || lat > maxLat) continue;
     const position = { lat: lat / UNITS_PER_DEGREE, lng: readCell(lngs, row) / UNITS_PER_DEGREE };
     const meters = computeDistanceMeters(origin, position);
-    if (meters < nearestMeters) {
-      nearestRow = row;
-      nearestMeters = meters;
-    }
-  });
+    if (meters >= nearestMeters) continue;
+    nearestRow = row;
+    nearestMeters = meters;
+    minLat = (origin.lat - meters / METERS_PER_LAT_DEGREE) * UNITS_PER_DEGREE;
+    maxLat = (origin.lat + meters / METERS_PER_LAT_DEGREE) * UNITS_PER_DEGREE;
+  }
   return nearestRow;
 }

@@ -1,43 +1,30 @@
 import type { EventSummary, Mosque, Target } from '../content/contentSchema';
 import { countCharacters } from '../text/textSchema';
-import { isMosqueTerm, MOSQUE_WORDS } from './mosqueWords';
+import { createLoosePatterns, loosenSpelling } from './looseSpelling';
+import {
+  createSubstringPatterns,
+  scoreRecord,
+  SCORES,
+  type RecordText,
+  type TermPatterns,
+} from './matchScore';
+import { MOSQUE_WORDS } from './mosqueWords';
 import { parseQuery } from './queryTerms';
 import { buildSearchText } from './searchText';
 
 const MIN_QUERY_LENGTH = 2;
 
-/** What one term adds to a record's score. "Name" is a title or a name; "other" is a place name or an alias. */
-const SCORES = {
-  nameWord: 6,
-  nameWordStart: 5,
-  otherWord: 4,
-  otherWordStart: 3,
-  nameSubstring: 2,
-  otherSubstring: 1,
-  none: 0,
-};
-
 export type SearchResult = Target;
 
-interface IndexEntry {
+interface IndexEntry extends RecordText {
   result: SearchResult;
-  nameText: string;
-  /** `nameText` followed by the words of the place names and aliases. */
-  fullText: string;
-  /** The score of any word for "mosque". */
-  mosqueWordScore: number;
 }
 
 export interface SearchIndex {
   /** In the order that breaks ties: historic mosques, events, then other mosques. */
   entries: IndexEntry[];
-}
-
-interface Term {
-  substring: string;
-  wordStart: string;
-  word: string;
-  isMosqueWord: boolean;
+  /** The same entries in loose spelling. */
+  looseEntries: IndexEntry[];
 }
 
 export function isSearchableQuery(query: string): boolean {
@@ -45,24 +32,27 @@ export function isSearchableQuery(query: string): boolean {
 }
 
 export function buildSearchIndex(content: { events: EventSummary[]; mosques: Mosque[] }): SearchIndex {
-  return {
-    entries: [
-      ...content.mosques.filter((mosque) => mosque.is_historic).map(indexMosque),
-      ...content.events.map(indexEvent),
-      ...content.mosques.filter((mosque) => !mosque.is_historic).map(indexMosque),
-    ],
-  };
+  const entries = [
+    ...content.mosques.filter((mosque) => mosque.is_historic).map(indexMosque),
+    ...content.events.map(indexEvent),
+    ...content.mosques.filter((mosque) => !mosque.is_historic).map(indexMosque),
+  ];
+  return { entries, looseEntries: entries.map(loosenEntry) };
 }
 
-/** Returns the records that match every term of `query`, best first. */
+/** Returns the records that match every term of `query`, best first; failing that, those spelled like it. */
 export function searchContent(index: SearchIndex, query: string): SearchResult[] {
-  const terms = parseQuery(query).map(createTerm);
+  const terms = parseQuery(query);
   if (terms.length === 0 || !isSearchableQuery(query)) return [];
+  const results = rankEntries(index.entries, terms.map(createSubstringPatterns));
+  return results.length > 0 ? results : rankEntries(index.looseEntries, createLoosePatterns(terms));
+}
 
+function rankEntries(entries: IndexEntry[], terms: TermPatterns[]): SearchResult[] {
   // Grouping by score keeps the index's order within a score, and takes linear time.
   const resultsByScore: SearchResult[][] = [];
-  for (const entry of index.entries) {
-    const score = scoreEntry(entry, terms);
+  for (const entry of entries) {
+    const score = scoreRecord(entry, terms);
     if (score !== SCORES.none) (resultsByScore[score] ??= []).push(entry.result);
   }
   return resultsByScore.reverse().flat();
@@ -73,7 +63,7 @@ function indexMosque(mosque: Mosque): IndexEntry {
   return {
     result: { target_type: 'mosque', target_id: mosque.id },
     nameText,
-    fullText: nameText + buildSearchText(mosque.aliases ?? []),
+    fullText: mosque.aliases ? nameText + buildSearchText(mosque.aliases) : nameText,
     mosqueWordScore: SCORES.nameWord,
   };
 }
@@ -91,26 +81,6 @@ function indexEvent(event: EventSummary): IndexEntry {
   };
 }
 
-function createTerm(text: string): Term {
-  return { substring: text, wordStart: ` ${text}`, word: ` ${text} `, isMosqueWord: isMosqueTerm(text) };
-}
-
-function scoreEntry(entry: IndexEntry, terms: Term[]): number {
-  let totalScore = 0;
-  for (const term of terms) {
-    const score = scoreTerm(entry, term);
-    if (score === SCORES.none) return SCORES.none;
-    totalScore += score;
-  }
-  return totalScore;
-}
-
-function scoreTerm({ nameText, fullText, mosqueWordScore }: IndexEntry, term: Term): number {
-  if (term.isMosqueWord && mosqueWordScore !== SCORES.none) return mosqueWordScore;
-  if (!fullText.includes(term.substring)) return SCORES.none;
-  if (nameText.includes(term.word)) return SCORES.nameWord;
-  if (nameText.includes(term.wordStart)) return SCORES.nameWordStart;
-  if (fullText.includes(term.word)) return SCORES.otherWord;
-  if (fullText.includes(term.wordStart)) return SCORES.otherWordStart;
-  return nameText.includes(term.substring) ? SCORES.nameSubstring : SCORES.otherSubstring;
+function loosenEntry(entry: IndexEntry): IndexEntry {
+  return { ...entry, nameText: loosenSpelling(entry.nameText), fullText: loosenSpelling(entry.fullText) };
 }

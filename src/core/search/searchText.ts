@@ -13,6 +13,10 @@ export function buildSearchText(texts: (string | undefined)[]): string {
   const folded = foldText(texts.join(' ')).replace(/عبد ال/g, 'عبد-ال');
   const tokens = folded.replace(/-/g, '').split(/\s+/);
   const words = folded.split(WORD_SEPARATORS);
-  const stems = words.map((word) => word.replace(ARABIC_ARTICLE, ''));
+  const stems = words.map(removeArabicArticle);
   return ` ${[...new Set([...tokens, ...words, ...stems])].join(' ')} `;
+}
+
+export function removeArabicArticle(foldedWord: string): string {
+  return foldedWord.replace(ARABIC_ARTICLE, '');
 }

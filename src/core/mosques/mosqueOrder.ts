@@ -4,8 +4,8 @@ import { computeDistanceMeters } from '../geo/greatCircle';
 import { splitIntoTerms } from '../search/foldText';
 import type { Language } from '../text/language';
 
-/** Matches the start of a folded name: any run of words for "mosque" and articles. */
-const IGNORED_PREFIX = /^(?:(?:masjid|mosque of|the|al|مسجد|المسجد) )*(?:ال)?/;
+/** Matches the start of a folded name: any run of "Masjid", "مسجد" and articles. */
+const IGNORED_PREFIX = /^(?:(?:masjid|al|مسجد|المسجد|ال) )*(?:ال)?/;
 
 export interface RecordDistance<T> {
   record: T;

@@ -12,6 +12,8 @@ const MIN_WORD_LENGTH = 3;
 export function loosenSpelling(foldedText: string): string {
   return foldedText
     .replace(/[cq]/g, 'k')
+    .replace(/th/g, 's')
+    .replace(/dh/g, 'z')
     .replace(/[aeiou][aeiouwy]*(?:h\b)?/g, 'a')
     .replace(/([a-z])\1+/g, '$1');
 }

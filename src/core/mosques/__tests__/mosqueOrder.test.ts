@@ -11,7 +11,7 @@ function sortNames(names, language) {
 describe('sortMosquesByName', () => {
   it.each([
     ['"al-" and "Masjid"', 'en', ['Masjid Bilal', 'Al-Masjid al-Haram', 'Masjid al-Jinn', 'Al-Khayf Mosque']],
-    ['"Mosque of the"', 'en', ['Masjid Bilal', 'Mosque of the Jinn', 'Al-Khayf Mosque']],
+    ['آل, as it does "Al"', 'ar', ['مسجد بلال', 'مسجد آل ثاني', 'مسجد خديجة']],
     ['case and apostrophes', 'en', ['Masjid ‘Abbas', 'Masjid abu Bakr', 'Masjid Bilal']],
     ['مسجد and the article', 'ar', ['مسجد بلال', 'مسجد الجن', 'المسجد الحرام', 'مسجد خديجة']],
     ['hamza forms', 'ar', ['مسجد إبراهيم', 'مسجد أحمد', 'مسجد آمنة']],

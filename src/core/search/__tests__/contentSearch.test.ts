@@ -46,6 +46,7 @@ describe('matching', () => {
     ['hudaibiyah', 'treaty'],
     ['jinn masjid', 'jinn'],
     ['مسجد الجن', 'jinn'],
+    ['al-taif', 'taif'],
     ['hay', 'khayf'],
     ['al khayf', 'khayf'],
     ['alkhayf', 'khayf'],
@@ -66,6 +67,11 @@ describe('matching', () => {
 
   it('requires every word of the query', () => {
     expect(findIds('jinn khayf', content)).toEqual([]);
+  });
+
+  it('treats a last "al" as the start of a name', () => {
+    const mosques = ['Imam Ali', 'Imam Ahmad'].map((name_en) => createMosque(name_en, { name_en }));
+    expect(findIds('imam al', { mosques })).toEqual(['Imam Ali']);
   });
 
   it('finds nothing for one character', () => {
@@ -154,6 +160,9 @@ describe('loose spelling', () => {
     ['hodeibiyyah', 'Al-Hudaybiya'],
     ['omar mosque', 'Masjid Umar'],
     ['mohamed', 'Masjid Muhammad'],
+    ['osman', 'Masjid Uthman'],
+    ['abubakr', 'Masjid Abu Bakr'],
+    ['abdulaziz', 'Masjid Abd al-Aziz'],
     ['an-noor', 'Masjid al-Nur'],
     ['khadeej', 'Masjid Khadija'],
     ['القباء', 'مسجد قباء'],

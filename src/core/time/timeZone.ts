@@ -18,13 +18,13 @@ function lookUpOffsetMinutes(instant: Date, timeZone: string): number {
 }
 
 export function isSupportedTimeZone(timeZone: string): boolean {
-  return !Number.isNaN(lookUpOffsetMinutes(new Date(0), timeZone));
+  return Number.isFinite(lookUpOffsetMinutes(new Date(0), timeZone));
 }
 
 /** Returns the minutes ahead of UTC: 180 for Asia/Riyadh. */
 export function getZoneOffsetMinutes(instant: Date, timeZone: string): number {
   const offsetMinutes = lookUpOffsetMinutes(instant, timeZone);
-  if (Number.isNaN(offsetMinutes)) {
+  if (!Number.isFinite(offsetMinutes)) {
     throw new RangeError(`No UTC offset for timeZone "${timeZone}" at instant ${instant.getTime()}`);
   }
   return offsetMinutes;

@@ -53,7 +53,7 @@ function mergeRecord(rows: MosqueRow[], { value, locateField }: SourceRecord<Imp
   const skipRecord = (cause: string): MergeOutcome => ({ kind: 'skipped', problem: { ...locateField([]), cause } });
 
   const { lat, lng } = value;
-  if (lat === undefined || lng === undefined) return skipRecord('has no latitude or no longitude');
+  if (lat === undefined || lng === undefined) return skipRecord('has no usable latitude and longitude');
   const coordinateError = describeCoordinateError({ lat, lng }, MAX_MOSQUE_DISTANCE_KM);
   if (coordinateError) return skipRecord(coordinateError);
 

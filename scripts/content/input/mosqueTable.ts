@@ -18,10 +18,14 @@ export const MOSQUES_FILE = 'mosques.csv';
 export const MAX_MOSQUE_DISTANCE_KM = 100;
 export const OSM_ID_PATTERN = /^(node|way|relation)\/\d+$/;
 
+function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ');
+}
+
 export const mosqueFieldsSchema = z.object({
   id: idSchema,
-  name_en: englishTextSchema,
-  name_ar: arabicTextSchema,
+  name_en: englishTextSchema.overwrite(collapseWhitespace),
+  name_ar: arabicTextSchema.overwrite(collapseWhitespace),
   district: englishTextSchema.optional(),
   district_ar: arabicTextSchema.optional(),
   lat: decimalCellSchema,

@@ -24,7 +24,7 @@ body_en: |
 body_ar: |
   بلغ المدينةَ أن أبا سفيان مقبل من الشام في قافلة عظيمة لقريش، فخرج النبي ﷺ يعترضها في ثلاثمئة وبضعة عشر رجلًا أكثرهم من الأنصار، وتخلّف كثيرون لأنهم لم يتوقعوا قتالًا. لكن أبا سفيان علم بالخطر، فبعث راكبًا يستنفر مكة، ونجا بالقافلة من طريق الساحل، ثم أرسل إلى الجيش أن يرجع. فرجع بعضهم، وأبى أبو جهل إلا أن يَرِدوا ماء بدر ويقيموا عليه ثلاثًا ينحرون ويطعمون، لتسمع بهم العرب فتهابهم.
 
-  ولما علم النبي ﷺ بمسير الجيش استشار الناس. فقال المقداد رضي الله عنه إنهم لن يقولوا له ما قاله قوم موسى عليه السلام حين تركوه يقاتل وقعدوا، بل يقاتلون عن يمينه وشماله ومن بين يديه ومن خلفه. وعاد يطلب المشورة، لأن الأنصار إنما بايعوه على حمايته في بلدهم. ففطن سعد بن معاذ رضي الله عنه وأجاب عنهم بأنه لو خاض بهم البحر لخاضوه معه، ما تخلّف منهم رجل.
+  ولما علم النبي ﷺ بمسير الجيش استشار الناس. فقال المقداد رضي الله عنه إنهم لن يقولوا له ما قاله لموسى عليه السلام قومُه، من أن يذهب هو وربه فيقاتلا وهم قاعدون، بل يقاتلون عن يمينه وشماله ومن بين يديه ومن خلفه. وعاد يطلب المشورة، لأن الأنصار إنما بايعوه على حمايته في بلدهم. ففطن سعد بن معاذ رضي الله عنه وأجاب عنهم بأنه لو خاض بهم البحر لخاضوه معه، ما تخلّف منهم رجل.
 
   وأُسر ساقيان لقريش لم يعرفا عدد الجيش، لكنهما ذكرا أنه ينحر كل يوم تسعًا من الإبل أو عشرًا، فقدّره النبي ﷺ بما بين التسعمئة والألف. ونزل مطر لبّد الأرض الرخوة للمسلمين وعاق قريشًا، فسبق المسلمون إلى الماء.
 
@@ -34,9 +34,9 @@ body_ar: |
 
   قُتل من قريش سبعون وأُسر سبعون، واستُشهد من المسلمين أربعة عشر. وأُلقي أربعة وعشرون من زعماء مكة في بئر، فوقف النبي ﷺ على حافتها قبل رحيله في اليوم الثالث يناديهم بأسمائهم: «فإنا قد وجدنا ما وعدنا ربنا حقًّا، فهل وجدتم ما وعد ربكم حقًّا؟». وبدر اليوم بلدة جنوب غرب المدينة، وفيها قبور الشهداء داخل مقبرة مسوّرة.
 caveat_en: >-
-  Reports of the Muslims’ number range from 313 to 319. The well-known story that al-Hubab ibn al-Mundhir advised moving the camp and stopping up the wells comes from Ibn Ishaq through unnamed narrators, and is not established.
+  Reports of the Muslims’ number range from 305 to 319; the best-known figure is 313. The well-known story that al-Hubab ibn al-Mundhir advised moving the camp and stopping up the wells comes from Ibn Ishaq through unnamed narrators, and is not established.
 caveat_ar: >-
-  تتراوح الروايات في عدد المسلمين بين 313 و319. وما اشتهر من مشورة الحباب بن المنذر بتغيير المنزل وتغوير الآبار رواه ابن إسحاق عمّن لم يسمّهم، ولا يثبت.
+  تتراوح الروايات في عدد المسلمين بين 305 و319، وأشهرها 313. وما اشتهر من مشورة الحباب بن المنذر بتغيير المنزل وتغوير الآبار رواه ابن إسحاق عمّن لم يسمّهم، ولا يثبت.
 sources:
   - collection: muslim
     reference: '1763'
@@ -63,6 +63,9 @@ sources:
     reference: '1/615'
     search_phrase: لو استعرضت بنا هذا البحر
   - collection: ibn_hisham
+    reference: '1/616'
+    search_phrase: فأصابوا راوية لقريش
+  - collection: ibn_hisham
     reference: '1/617'
     search_phrase: فيما بين التسع مائة والألف
   - collection: ibn_hisham
@@ -81,8 +84,14 @@ sources:
     reference: '1/626'
     search_phrase: سبع عشرة من شهر رمضان
   - collection: ibn_sad
+    reference: '2/8'
+    search_phrase: ثلاثمائة رجل وخمسة نفر
+  - collection: ibn_sad
     reference: '2/12'
     search_phrase: من المسلمين أربعة عشر رجلا
+  - collection: ibn_sad
+    reference: '2/14'
+    search_phrase: ثلاثمائة وثلاثة عشر
 verses:
   - surah: 3
     ayah: 123
@@ -95,4 +104,5 @@ verses:
   - surah: 8
     ayah: 9
     relation: revealed
-    meaning_en: 'Remember when you were crying to your Lord for help, and He answered you: “I will reinforce you with a thousand angels, rank after rank.”'
+    meaning_en: >-
+      Remember how you cried to your Lord for rescue, and His answer came: “I am sending a thousand angels to reinforce you, one behind another.”

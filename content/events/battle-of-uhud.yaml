@@ -93,7 +93,8 @@ verses:
   - surah: 3
     ayah: 144
     relation: related
-    meaning_en: Muhammad is only a messenger, and messengers have passed away before him. If he dies or is killed, will you turn back on your heels? Whoever turns back on his heels does God no harm, and God will reward the thankful.
+    meaning_en: >-
+      Muhammad is no more than a messenger, and other messengers have come and gone before him. If he dies or is killed, will you go back to your old ways? Anyone who does so will not harm God in the least, and God will repay those who give thanks.
   - surah: 3
     ayah: 152
     relation: related

@@ -14,13 +14,13 @@ body_en: |
 
   Abd al-Rahman ibn Awf was given Sa‘d ibn al-Rabi‘, who said that he was the richest of the Helpers and offered him half of all he owned. “May God bless you in your family and your wealth,” Abd al-Rahman replied. “Where is your market?” He came back from it with a profit in dried curds and clarified butter, went again morning after morning, and in time could afford to marry.
 
-  The Helpers also proposed dividing their palms with the newcomers. The Prophet ﷺ refused, and it was agreed that they would share the work and the harvest. At first the brothers even inherited from one another ahead of their own relatives. Ibn Abbas explains that a later revelation returned inheritance to the family, leaving the duty of help and good counsel. The ties lasted: when Umar, as caliph, drew up the army’s registers, Bilal asked to be listed with Abu Ruwayha, the brother whom the Prophet ﷺ had given him.
+  The Helpers also proposed dividing their palms with the newcomers. The Prophet ﷺ refused, and it was agreed that the trees would stay with their owners and the harvest would be shared. At first the brothers even inherited from one another ahead of their own relatives. Ibn Abbas explains that a later revelation returned inheritance to the family, leaving the duty of help and good counsel. The ties lasted: when Umar, as caliph, drew up the army’s registers, Bilal asked to be listed with Abu Ruwayha, the brother whom the Prophet ﷺ had given him.
 body_ar: |
   قدم المهاجرون المدينة وليس بأيديهم شيء، وكان الأنصار أهل أرض ونخل. فآخى النبي ﷺ بينهم اثنين اثنين على المواساة. ويذكر أنس رضي الله عنه أن ذلك عُقد في دارهم، ويعدّهم ابن سعد تسعين رجلًا أو مئة، نصفهم من كل فريق. وعند ابن إسحاق أن أبا بكر أخو خارجة، وعمر أخو عتبان بن مالك، ومصعبًا أخو أبي أيوب، وأن النبي ﷺ أخذ بيد علي وسمّاه أخاه، رضي الله عنهم.
 
   وكان أخو عبد الرحمن بن عوف سعدَ بن الربيع رضي الله عنهما، فأخبره سعد أنه أكثر الأنصار مالًا وعرض عليه نصفه، فقال عبد الرحمن: «بارك الله لك في أهلك ومالك، أين سوقكم؟». فما رجع منها إلا بربح من أَقِط وسمن، ثم تابع الغدوّ إليها حتى تيسّر له أن يتزوج.
 
-  وعرض الأنصار أن يُقسم نخلهم بينهم وبين إخوانهم، فأبى النبي ﷺ، واتفقوا على المشاركة في العمل والثمر. وكان المتآخيان في أول الأمر يتوارثان دون ذوي الرحم، ويبيّن ابن عباس رضي الله عنهما أن الوحي ردّ الميراث بعد ذلك إلى القرابة، وبقي حق النصرة والنصيحة. ودامت هذه الصلات؛ فلما دوّن عمر الدواوين في خلافته طلب بلال أن يُكتب مع أبي رويحة رضي الله عنهما، للأخوّة التي عقدها النبي ﷺ بينهما.
+  وعرض الأنصار أن يُقسم نخلهم بينهم وبين إخوانهم، فأبى النبي ﷺ، واتفقوا على أن يبقى النخل لأهله ويشتركوا في الثمر. وكان المتآخيان في أول الأمر يتوارثان دون ذوي الرحم، ويبيّن ابن عباس رضي الله عنهما أن الوحي ردّ الميراث بعد ذلك إلى القرابة، وبقي حق النصرة والنصيحة. ودامت هذه الصلات؛ فلما دوّن عمر الدواوين في خلافته طلب بلال أن يُكتب مع أبي رويحة رضي الله عنهما، للأخوّة التي عقدها النبي ﷺ بينهما.
 caveat_en: >-
   Ibn Ishaq gives his list of pairs without naming his sources. The verse below praises the Helpers, but was revealed later.
 caveat_ar: >-

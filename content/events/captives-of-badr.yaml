@@ -67,4 +67,5 @@ verses:
   - surah: 8
     ayah: 70
     relation: related
-    meaning_en: 'Prophet, tell the captives in your hands: “If God knows of good in your hearts, He will give you better than what was taken from you, and forgive you. God is forgiving and merciful.”'
+    meaning_en: >-
+      Prophet, tell the prisoners whom you all hold: “Should God know your hearts to have good in them, you will receive from Him something better than what was taken from you, and His forgiveness. God is forgiving and merciful.”

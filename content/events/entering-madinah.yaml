@@ -43,6 +43,9 @@ sources:
   - collection: bukhari
     reference: '3906'
     search_phrase: وكان مربدا للتمر
+  - collection: bukhari
+    reference: '3956'
+    search_phrase: استصغرت أنا وابن عمر
   - collection: tirmidhi
     reference: '2485'
     search_phrase: ليس بوجه كذاب

@@ -10,7 +10,7 @@ greg_text_en: c. June 629 CE
 greg_text_ar: نحو يونيو 629 م
 aliases: [Khalid ibn al-Walid, Khalid bin Waleed, Amr ibn al-As, Uthman ibn Talha, خالد بن الوليد, عثمان بن طلحة]
 body_en: |
-  After the failure at the Trench, Amr ibn al-As could see that Quraysh were losing. In his own account, given by Ibn Ishaq, he took some friends and a gift of leather to Abyssinia, to await the outcome under the Negus. There he saw an envoy from the Prophet ﷺ, and asked to be allowed to kill him. The Negus was so angry that Amr wished the ground would swallow him. Was he to hand over the messenger of a man visited by the same angel who came to Musa? He urged Amr to follow the Prophet ﷺ, and Amr gave him his pledge, hiding it from his friends.
+  After the failure at the Trench, Amr ibn al-As could see that Quraysh were losing. In his own account, given by Ibn Ishaq, he took some friends and a gift of leather to Abyssinia, to await the outcome under the Negus. There he saw an envoy from the Prophet ﷺ, and asked to be allowed to kill him. The Negus was so angry that Amr wished the ground would swallow him. Was he to hand over the messenger of a man visited by the same angel who came to Musa? He urged Amr to follow the Prophet ﷺ, and Amr pledged himself to Islam before him, hiding it from his friends.
 
   On his way to Madinah he met Khalid ibn al-Walid, who had commanded Makkan cavalry at Uhud and al-Hudaybiya, and asked where he was going. The way had become clear, said Khalid: the man was a prophet, and how much longer should he wait? They arrived together, and Uthman ibn Talha is said to have been with them. Khalid gave his pledge first.
 

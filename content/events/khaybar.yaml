@@ -52,6 +52,9 @@ sources:
     reference: '4230'
     search_phrase: حين افتتح خيبر
   - collection: ibn_hisham
+    reference: '2/191'
+    search_phrase: فلما نزلوها دان لهم أهلها
+  - collection: ibn_hisham
     reference: '2/214'
     search_phrase: وكنانة بن أبي الحقيق النضري
   - collection: ibn_hisham

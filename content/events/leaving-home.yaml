@@ -45,4 +45,5 @@ verses:
   - surah: 36
     ayah: 9
     relation: related
-    meaning_en: We have set a barrier in front of them and a barrier behind them, and covered them over, so that they do not see.
+    meaning_en: >-
+      We have walled them in, in front and behind, and drawn a cover over them, so they cannot see.

@@ -48,3 +48,7 @@ sources:
   - collection: bukhari
     reference: '3753'
     search_phrase: هما ريحانتاي من الدنيا
+  - collection: tirmidhi
+    reference: '3770'
+    search_phrase: إن الحسن والحسين هما
+    grade: sahih

@@ -12,7 +12,7 @@ aliases: [Nakhlah raid, Abdullah ibn Jahsh, sacred month, سرية عبد الل
 body_en: |
   The Prophet ﷺ sent Abdullah ibn Jahsh out with eight Emigrants and a letter that he was not to open for two days. It told him to go on to Nakhla, between Makkah and Ta’if, to watch Quraysh and bring back news, and he was to force nobody to come with him. All chose to go, though two fell behind looking for a strayed camel.
 
-  At Nakhla a small caravan came by with raisins and leather. It was the last day of Rajab, one of the sacred months in which the Arabs did not fight. If the Muslims waited a night, the caravan would be safe inside Makkah’s sanctuary; if they attacked, they would break the sacred month. They hesitated, and then attacked. An arrow killed Amr ibn al-Hadrami, the first man to die at Muslim hands, and two others were taken prisoner.
+  At Nakhla a caravan of Quraysh came by with raisins and leather. It was the last day of Rajab, one of the sacred months in which the Arabs did not fight. If the Muslims waited a night, the caravan would be safe inside Makkah’s sanctuary; if they attacked, they would break the sacred month. They hesitated, and then attacked. An arrow killed Amr ibn al-Hadrami, the first man to die at Muslim hands, and two others were taken prisoner.
 
   “I did not order you to fight in the sacred month,” the Prophet ﷺ said when they returned, and he would not touch the goods or the captives. Their fellow Muslims reproached them, Quraysh spread the story, and the men thought that they were ruined. Then a verse was revealed. It called fighting in that month a grave matter, but said that barring people from God’s path and driving them from the Sacred Mosque was graver still.
 
@@ -20,7 +20,7 @@ body_en: |
 body_ar: |
   بعث النبي ﷺ عبد الله بن جحش رضي الله عنه في ثمانية من المهاجرين، وأعطاه كتابًا لا يفتحه إلا بعد مسير يومين. فإذا فيه أن يمضي إلى نخلة بين مكة والطائف، فيرصد قريشًا ويأتي بأخبارها، وكان قد نُهي أن يُكره أحدًا من أصحابه. فمضوا معه جميعًا، ثم تخلّف اثنان في طلب بعير ضلّ.
 
-  ومرّت بهم في نخلة قافلة صغيرة تحمل زبيبًا وجلودًا، وذلك في آخر يوم من رجب، وهو من الأشهر الحرم التي لا تقاتل فيها العرب. فإن أمهلوها ليلة دخلت الحرم وامتنعت به، وإن هاجموها قاتلوا في الشهر الحرام. فترددوا ثم أقدموا، فقُتل عمرو بن الحضرمي بسهم، وهو أول من قتله المسلمون، وأُسر رجلان.
+  ومرّت بهم في نخلة قافلة لقريش تحمل زبيبًا وجلودًا، وذلك في آخر يوم من رجب، وهو من الأشهر الحرم التي لا تقاتل فيها العرب. فإن أمهلوها ليلة دخلت الحرم وامتنعت به، وإن هاجموها قاتلوا في الشهر الحرام. فترددوا ثم أقدموا، فقُتل عمرو بن الحضرمي بسهم، وهو أول من قتله المسلمون، وأُسر رجلان.
 
   فلما رجعوا قال النبي ﷺ: «ما أمرتكم بقتال في الشهر الحرام»، وأبى أن يأخذ من القافلة والأسيرين شيئًا. ولامهم إخوانهم، وأذاعت قريش الخبر، حتى ظنوا أنهم هلكوا. ثم نزلت آية تقرّر أن القتال في ذلك الشهر أمر عظيم، وأن الصدّ عن سبيل الله وإخراج أهل المسجد الحرام منه أعظم.
 

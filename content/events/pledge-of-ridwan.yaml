@@ -10,13 +10,13 @@ greg_text_en: March 628 CE
 greg_text_ar: مارس 628 م
 aliases: [Ridwan, Rizwan, Bayat al-Ridwan, Uthman, Hudaibiyah, بيعة الشجرة, عثمان بن عفان]
 body_en: |
-  The Prophet ﷺ wanted the leaders of Quraysh to hear his purpose from an envoy of his own. The first man he sent had his camel hamstrung and barely escaped with his life. Umar pointed out that none of his own clan was left in Makkah to protect him, and suggested Uthman, who had more standing there. Uthman delivered the message. Quraysh told him that he was free to go round the Kaaba, and he said that he would not do so before the Prophet ﷺ did. They kept him in the city, and word reached the camp that he had been killed.
+  The Prophet ﷺ wanted the leaders of Quraysh to hear his purpose from an envoy of his own. Ibn Ishaq relates that the first man he sent had his camel hamstrung and barely escaped with his life. Umar pointed out that none of his own clan was left in Makkah to protect him, and suggested Uthman, who had more standing there. Uthman delivered the message. Quraysh told him that he was free to go round the Kaaba, and he said that he would not do so before the Prophet ﷺ did. They kept him in the city, and word reached the camp that he had been killed.
 
   The Prophet ﷺ said that they would not leave without confronting Quraysh, and called the people to give their pledge. He received it under an acacia tree, with Umar holding his hand and Ma‘qil ibn Yasar lifting a branch clear of his head. Jabir said that they promised not to flee; Salama ibn al-Akwa‘ said that they pledged themselves to death. Only one man held back, hiding by his camel. The Prophet ﷺ then held out his own right hand, said, “This is Uthman’s hand”, and struck it on the other. The report of the killing proved false.
 
   He told them that day: “You are the best people on earth.” The pledge is named al-Ridwan, God’s good pleasure, after the verse that speaks of it. The tree itself was soon lost. Al-Musayyab, who had been there, said that when they came back the next year they could not tell which one it was.
 body_ar: |
-  أراد النبي ﷺ أن يسمع أشراف قريش مقصده من رسول يبعثه هو. فعقروا جمل أول من أرسله وكادوا يقتلونه. واعتذر عمر رضي الله عنه بأنه ليس بمكة من عشيرته من يحميه، ودلّ على عثمان رضي الله عنه لأنه أعزّ بها. فبلّغ عثمان الرسالة، وأذنت له قريش أن يطوف بالبيت، فأبى أن يطوف قبل رسول الله ﷺ. ثم احتبسوه عندهم، وشاع في المعسكر أنه قُتل.
+  أراد النبي ﷺ أن يسمع أشراف قريش مقصده من رسول يبعثه هو. ويروي ابن إسحاق أنهم عقروا جمل أول من أرسله وكادوا يقتلونه. واعتذر عمر رضي الله عنه بأنه ليس بمكة من عشيرته من يحميه، ودلّ على عثمان رضي الله عنه لأنه أعزّ بها. فبلّغ عثمان الرسالة، وأذنت له قريش أن يطوف بالبيت، فأبى أن يطوف قبل رسول الله ﷺ. ثم احتبسوه عندهم، وشاع في المعسكر أنه قُتل.
 
   فقال النبي ﷺ إنهم لن يبرحوا حتى يناجزوا القوم، ودعا الناس إلى البيعة. فبايعوه تحت شجرة سَمُر، وعمر آخذ بيده، ومعقل بن يسار رضي الله عنه يرفع غصنًا عن رأسه. وذكر جابر أنهم بايعوه على ألا يفرّوا، وذكر سلمة بن الأكوع أنهم بايعوه على الموت، رضي الله عنهما. ولم يتخلف إلا رجل واحد اختبأ عند بعيره. ثم مدّ النبي ﷺ يمينه وقال: «هذه يد عثمان»، وضرب بها على يده الأخرى. وتبيّن بعد ذلك أن خبر القتل باطل.
 

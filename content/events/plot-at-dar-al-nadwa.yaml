@@ -48,4 +48,5 @@ verses:
   - surah: 8
     ayah: 30
     relation: revealed
-    meaning_en: Remember when the disbelievers were scheming against you, to confine you, or kill you, or drive you out. They scheme, and God plans, and God is the best of planners.
+    meaning_en: >-
+      Remember when the disbelievers were laying plans against you, to confine you, kill you or drive you out. They lay their plans and God lays His, and no one plans better than God.

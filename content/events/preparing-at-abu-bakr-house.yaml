@@ -22,9 +22,9 @@ body_ar: |
 
   وأعدّ أهل البيت الزاد على عجل، ولم يجدوا ما يربطون به الجراب والسقاء، فشقّت أسماء أخت عائشة رضي الله عنهما نطاقها نصفين وربطت كلًّا منهما بنصف، فسُمّيت ذات النطاقين. واستأجرا عبد الله بن أريقط دليلًا، وكان على دين قريش، غير أنه خبير بالطرق وقد ائتمناه. فدفعا إليه الراحلتين ليأتيهما بهما بعد ثلاث ليال، ثم خرجا من باب صغير في ظهر البيت.
 caveat_en: >-
-  Al-Bukhari places the tearing of the waistband in the house; Ibn Ishaq places it three days later, at the cave. The pin marks the district, since the house no longer stands.
+  Al-Bukhari places the tearing of the waistband in the house; Ibn Ishaq places it three days later, at the cave. Al-Azraqi places the house in the quarter of Banu Jumah. It no longer stands, and the pin marks only the district.
 caveat_ar: >-
-  شقّ النطاق كان في البيت في رواية البخاري، وعند الغار بعد ثلاثة أيام في رواية ابن إسحاق. والعلامة تشير إلى الحي، فالبيت لم يعد قائمًا.
+  شقّ النطاق كان في البيت في رواية البخاري، وعند الغار بعد ثلاثة أيام في رواية ابن إسحاق. ويذكر الأزرقي أن البيت كان في خطّ بني جمح، ولم يعد قائمًا، فالعلامة تشير إلى الحي فقط.
 sources:
   - collection: bukhari
     reference: '3905'
@@ -41,3 +41,6 @@ sources:
   - collection: ibn_sad
     reference: '1/177'
     search_phrase: يقال له عبد الله بن أريقط
+  - collection: azraqi
+    reference: '2/257'
+    search_phrase: في خط بني جمح

@@ -14,7 +14,7 @@ body_en: |
 
   At Dhu al-Hulayfa he garlanded and marked the sacrificial camels, seventy of them according to Ibn Ishaq, and entered ihram, the pilgrim’s consecrated state, so that everyone could see that he came only to honour the Kaaba. He also sent a man of Khuza‘a ahead as a scout.
 
-  The scout met him near Usfan with bad news. Quraysh had gathered their allies and sworn that he would never enter, and Khalid ibn al-Walid was on the road with their cavalry. The Prophet ﷺ lamented that war had eaten Quraysh up, and asked what they would lose by leaving him to the rest of the Arabs. Then he consulted his Companions: should they turn against the homes of those who had gone to join the enemy? Abu Bakr said that he had come out for the Kaaba, not to fight anyone; he should make for it, and they would fight only whoever barred the way. “Go on, in God’s name,” said the Prophet ﷺ.
+  The scout met him near Usfan with bad news. Quraysh had gathered their allies and sworn that he would never enter, and Khalid ibn al-Walid was on the road with their cavalry. The Prophet ﷺ lamented that war had eaten Quraysh up, and asked what they would lose by leaving him to the rest of the Arabs. Then he consulted his Companions: should they turn against the families of those who had gone to join the enemy? Abu Bakr said that he had come out for the Kaaba, not to fight anyone; he should make for it, and they would fight only whoever barred the way. “Go on, in God’s name,” said the Prophet ﷺ.
 
   A man of Aslam led them off the road by a rough, stony track through the ravines, and Khalid knew nothing until he saw their dust.
 body_ar: |
@@ -22,7 +22,7 @@ body_ar: |
 
   وفي ذي الحليفة قلّد الهدي وأشعره، وهو سبعون بدنة عند ابن إسحاق، وأحرم بالعمرة ليعلم الناس أنه إنما خرج زائرًا للبيت معظّمًا له. وبعث أمامه رجلًا من خزاعة يستطلع الخبر.
 
-  فلقيه الرجل قرب عسفان بما يكره: جمعت قريش حلفاءها وتعاهدت ألا يدخلها أبدًا، وخالد بن الوليد على الطريق في خيلها. فأسف النبي ﷺ على قريش وقد أكلتها الحرب، وتساءل ماذا عليهم لو خلّوا بينه وبين سائر العرب. ثم استشار أصحابه: أيميل على ديار الذين خرجوا لنصرة عدوه؟ فقال أبو بكر رضي الله عنه إنه خرج قاصدًا البيت لا يريد قتال أحد، فليتوجه إليه، ومن صدّهم عنه قاتلوه. فقال النبي ﷺ: «امضوا على اسم الله».
+  فلقيه الرجل قرب عسفان بما يكره: جمعت قريش حلفاءها وتعاهدت ألا يدخلها أبدًا، وخالد بن الوليد على الطريق في خيلها. فأسف النبي ﷺ على قريش وقد أكلتها الحرب، وتساءل ماذا عليهم لو خلّوا بينه وبين سائر العرب. ثم استشار أصحابه: أيميل على عيال الذين خرجوا لنصرة عدوه؟ فقال أبو بكر رضي الله عنه إنه خرج قاصدًا البيت لا يريد قتال أحد، فليتوجه إليه، ومن صدّهم عنه قاتلوه. فقال النبي ﷺ: «امضوا على اسم الله».
 
   وسلك بهم رجل من أسلم طريقًا وعرًا كثير الحجارة بين الشعاب، فما شعر بهم خالد حتى رأى غبارهم.
 caveat_en: >-

@@ -14,7 +14,7 @@ body_en: |
 
   “A surah has been sent down to me tonight,” the Prophet ﷺ told him, “that is dearer to me than everything on which the sun rises.” He recited Surah al-Fath, which opens by calling what had happened a clear victory. Umar heard it to the end and asked whether this really was a victory. “Yes,” he said. The surah goes on to speak of the pledge under the tree, the tribes who had stayed at home, and the dream, which was still to be fulfilled.
 
-  The early scholar al-Zuhri explained the name. Until then the two sides had met only to fight. Under the truce people felt safe, mixed and talked, and in two years as many entered Islam as in all the years before, or more. Ibn Hisham offers the proof: the Prophet ﷺ went to al-Hudaybiya with fourteen hundred, and to Makkah two years later with ten thousand. Al-Bara’ ibn Azib used to tell the next generation that they thought of the taking of Makkah as the victory, but that the Companions counted it from the pledge at al-Hudaybiya.
+  The early scholar al-Zuhri explained the name. Until then the two sides had met only to fight. Under the truce people felt safe, mixed and talked, and in two years as many entered Islam as in all the years before, or more. Ibn Hisham offers the proof: the Prophet ﷺ went to al-Hudaybiya with fourteen hundred, and to Makkah two years later with ten thousand. Al-Bara’ ibn Azib used to tell the next generation that they thought of the taking of Makkah as the victory, but that for the Companions the victory was the pledge at al-Hudaybiya.
 body_ar: |
   انصرف المسلمون إلى المدينة ولم يروا الكعبة، ويذكر أنس رضي الله عنه ما خالطهم من الحزن والكآبة. وذات ليلة كان عمر رضي الله عنه يسير مع النبي ﷺ، فسأله عن شيء ثلاث مرات فلم يجبه. فلام نفسه على إلحاحه، وتقدّم أمام الناس خائفًا أن ينزل فيه قرآن، فما لبث أن سمع من يناديه.
 
@@ -60,7 +60,8 @@ verses:
   - surah: 48
     ayah: 3
     relation: revealed
-    meaning_en: and so that God may help you with mighty help.
+    meaning_en: >-
+      and so that God may give you His powerful support.
   - surah: 48
     ayah: 4
     relation: revealed

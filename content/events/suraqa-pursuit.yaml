@@ -22,9 +22,9 @@ body_ar: |
 
   وأخبرهم بما يريده الناس بهم وعرض عليهم الزاد، فلم يأخذوا شيئًا، ولم يسأله النبي ﷺ إلا أن يكتم خبرهم. وطلب سراقة كتاب أمان، فكتبه له عامر بن فهيرة رضي الله عنه في رقعة من جلد. ثم رجع يردّ كل من لقيه من الطالبين، حتى ذكر أنس رضي الله عنه أنه كان أول النهار يطارد النبي ﷺ وصار آخره حارسًا له. وبعد ثماني سنين جاء الجعرانة رافعًا ذلك الكتاب، فأسلم.
 caveat_en: >-
-  The popular story that Suraqa was promised the Persian emperor’s bracelets is not in these reports, and is passed on without an unbroken chain of narrators. Ibn Sa‘d places the pursuit just after Qudayd; the spot is not known.
+  The popular story that Suraqa was promised the Persian emperor’s bracelets is not in these reports, and is passed on without an unbroken chain of narrators. In Ibn Ishaq’s version it is Abu Bakr who writes the document. Ibn Sa‘d places the pursuit just after Qudayd; the spot is not known.
 caveat_ar: >-
-  ما اشتهر من وعد سراقة بسواري كسرى ليس في هذه الروايات، وإنما يُروى بإسناد غير متصل. ويجعل ابن سعد المطاردة بُعيد قُديد، وموضعها غير معروف على التحديد.
+  ما اشتهر من وعد سراقة بسواري كسرى ليس في هذه الروايات، وإنما يُروى بإسناد غير متصل. وفي رواية ابن إسحاق أن كاتب الكتاب أبو بكر. ويجعل ابن سعد المطاردة بُعيد قُديد، وموضعها غير معروف على التحديد.
 sources:
   - collection: bukhari
     reference: '3906'

@@ -64,8 +64,9 @@ verses:
   - surah: 48
     ayah: 25
     relation: related
-    meaning_en: They are the ones who disbelieved and barred you from the Sacred Mosque, with the offerings held back from reaching their place. There were believing men and women whom you did not know, and whom you might have trampled, bringing blame on yourselves unawares; but for that, you would have been allowed to fight. It was so that God may bring into His mercy whom He wills. Had they stood apart, We would have given the disbelievers among them a painful punishment.
+    meaning_en: >-
+      It was they who disbelieved, barred you from the Sacred Mosque and kept the offerings from reaching their place. God would have let you fight, were it not for believing men and women, unknown to you, whom you might have trampled, bringing blame on yourselves unawares. He held you back so as to bring whom He wills into His mercy. Had those believers stood apart, We would have given the disbelievers among them a painful punishment.
   - surah: 48
     ayah: 26
-    relation: revealed
+    relation: related
     meaning_en: When the disbelievers filled their hearts with fierce pride, the pride of the age of ignorance, God sent down His calm on His Messenger and the believers and held them to the word of piety. They had the better right to it and were worthy of it. God knows all things.

@@ -2,7 +2,7 @@ sort_order: 972
 category: battle
 era: conquest
 site: madinah
-title_en: The siege of Banu Qaynuqa
+title_en: The siege of Banu Qaynuqa‘
 title_ar: غزوة بني قينقاع
 hijri_text_en: Shawwal 2 AH
 hijri_text_ar: شوال 2 هـ
@@ -10,7 +10,7 @@ greg_text_en: c. April 624 CE
 greg_text_ar: نحو أبريل 624 م
 aliases: [Qainuqa, Kaynuka, Abdullah ibn Ubayy, Ubada ibn al-Samit, بنو قينقاع, عبد الله بن أبي, عبادة بن الصامت]
 body_en: |
-  Banu Qaynuqa, a Jewish tribe of Madinah, were goldsmiths and allies of al-Khazraj, and had a pact with the Prophet ﷺ. Ibn Ishaq relates that after Badr he gathered them in their market, warned them of what had befallen Quraysh and called them to Islam. They answered that he had met people who knew nothing of war, and would find them a different matter. According to Ibn Ishaq they were the first of the Jewish tribes to break their agreement with him.
+  Banu Qaynuqa‘, a Jewish tribe of Madinah, were goldsmiths and allies of al-Khazraj, and had a pact with the Prophet ﷺ. Ibn Ishaq relates that after Badr he gathered them in their market, warned them of what had befallen Quraysh and called them to Islam. They answered that he had met people who knew nothing of war, and would find them a different matter. According to Ibn Ishaq they were the first of the Jewish tribes to break their agreement with him.
 
   Ibn Hisham adds a report of how the fighting began. A goldsmith in the market tied the hem of an Arab woman’s garment to her back, so that she was exposed when she stood up. A Muslim killed him, and was killed in turn.
 

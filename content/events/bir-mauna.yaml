@@ -13,9 +13,9 @@ greg_text_en: c. July 625 CE
 greg_text_ar: نحو يوليو 625 م
 aliases: [Bir Maunah, Beer Maoona, Well of Mauna, Haram ibn Milhan, Amir ibn Fuhayra, Qunut, حرام بن ملحان, عامر بن فهيرة, القنوت]
 body_en: |
-  Ibn Ishaq relates that Abu Bara of Banu Amir came to Madinah and, without accepting Islam himself, suggested that some Companions be sent to invite the people of Najd to it. The Prophet ﷺ said that he feared for them, but Abu Bara promised his protection. The men who went, under al-Mundhir ibn Amr, were known as the Reciters. Anas said that there were seventy of them, who studied the Quran by night, and by day carried water to the mosque and sold firewood to buy food for the poor.
+  Ibn Ishaq relates that Abu Bara’ of Banu Amir came to Madinah and, without accepting Islam himself, suggested that some Companions be sent to invite the people of Najd to it. The Prophet ﷺ said that he feared for them, but Abu Bara’ promised his protection. The men who went, under al-Mundhir ibn Amr, were known as the Reciters. Anas said that there were seventy of them, who studied the Quran by night, and by day carried water to the mosque and sold firewood to buy food for the poor.
 
-  They halted at Bi’r Ma‘una, a well between the lands of Banu Amir and Banu Sulaym, and sent Anas’s uncle, Haram ibn Milhan, to Amir ibn al-Tufayl with the Prophet’s ﷺ letter. As he spoke he was speared from behind. “I have won, by the Lord of the Kaaba!” he cried. Banu Amir refused to violate Abu Bara’s promise, so Ibn al-Tufayl called out three clans of Sulaym: Usayya, Ri‘l and Dhakwan. They surrounded the party and killed almost all of them, including Amir ibn Fuhayra, who had travelled with the Prophet ﷺ on the Hijra.
+  They halted at Bi’r Ma‘una, a well between the lands of Banu Amir and Banu Sulaym, and sent Anas’s uncle, Haram ibn Milhan, to Amir ibn al-Tufayl with the Prophet’s ﷺ letter. As he spoke he was speared from behind. “I have won, by the Lord of the Kaaba!” he cried. Banu Amir refused to violate that promise of protection, so Ibn al-Tufayl called out three clans of Sulaym: Usayya, Ri‘l and Dhakwan. They surrounded the party and killed almost all of them, including Amir ibn Fuhayra, who had travelled with the Prophet ﷺ on the Hijra.
 
   Ka‘b ibn Zayd was left barely alive among the dead. Amr ibn Umayya, who had been out with the grazing animals, was captured and released. On his way home he killed two men of Banu Amir in revenge as they slept, unaware that they had the Prophet’s ﷺ protection. The Prophet ﷺ undertook to pay their blood money.
 
@@ -23,7 +23,7 @@ body_en: |
 body_ar: |
   يروي ابن إسحاق أن أبا براء العامري قدم المدينة فلم يُسلم، لكنه اقترح أن يُبعث رجال من الصحابة يدعون أهل نجد إلى الإسلام. فقال النبي ﷺ إنه يخشى عليهم، فتعهّد أبو براء بأن يكونوا في جواره. فخرج رجال يُعرفون بالقرّاء، وأميرهم المنذر بن عمرو رضي الله عنه. ويذكر أنس رضي الله عنه أنهم كانوا سبعين، يتدارسون القرآن بالليل، وفي النهار يحملون الماء إلى المسجد، ويبيعون الحطب ليشتروا بثمنه طعامًا للفقراء.
 
-  فنزلوا بئر معونة، وهي بين أرض بني عامر وأرض بني سُليم، وبعثوا حرام بن ملحان رضي الله عنه، خال أنس، بكتاب النبي ﷺ إلى عامر بن الطفيل. فبينما هو يحدّثهم طُعن برمح من خلفه، فقال: «فزتُ وربّ الكعبة». وأبى بنو عامر أن ينقضوا جوار أبي براء، فاستنفر ابن الطفيل ثلاثة بطون من سُليم: عُصيّة ورِعلًا وذكوان. فأحاطوا بالقوم وقتلوهم إلا قليلًا، وكان في القتلى عامر بن فهيرة رضي الله عنه، الذي صحب النبي ﷺ في الهجرة.
+  فنزلوا بئر معونة، وهي بين أرض بني عامر وأرض بني سُليم، وبعثوا حرام بن ملحان رضي الله عنه، خال أنس، بكتاب النبي ﷺ إلى عامر بن الطفيل. فبينما هو يحدّثهم طُعن برمح من خلفه، فقال: «فزتُ وربّ الكعبة». وأبى بنو عامر أن ينقضوا ذلك الجوار، فاستنفر ابن الطفيل ثلاثة بطون من سُليم: عُصيّة ورِعلًا وذكوان. فأحاطوا بالقوم وقتلوهم إلا قليلًا، وكان في القتلى عامر بن فهيرة رضي الله عنه، الذي صحب النبي ﷺ في الهجرة.
 
   وتُرك كعب بن زيد رضي الله عنه بين القتلى وبه رمق. وأُسر عمرو بن أمية رضي الله عنه، وكان يرعى دوابّ القوم، ثم أُطلق. وفي طريق عودته قتل رجلين من بني عامر وهما نائمان ثأرًا لأصحابه، وهو لا يعلم أن لهما جوارًا من النبي ﷺ، فالتزم النبي ﷺ ديتهما.
 

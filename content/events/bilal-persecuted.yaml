@@ -15,13 +15,13 @@ body_en: |
 
   Abu Bakr, whose house was in that clan’s quarter, passed by one day while this was going on. “Do you not fear God over this poor man?” he asked. “How long will it last?” Umayya retorted that Abu Bakr had spoiled him, so he could be the one to rescue him. Abu Bakr offered in exchange a stronger slave who shared Umayya’s religion, took Bilal and set him free. Umar used to say, “Abu Bakr is our master, and he freed our master.”
 
-  Bilal was one of seven enslaved Muslims whom Abu Bakr freed before the Hijra. The others were Amir ibn Fuhayra and five women, among them Zinnira and Umm Ubays. His father asked why he spent his money on the weak, when strong men might have defended him. He replied that he did it for God, and the closing verses of Surah al-Layl were said to have been revealed about him.
+  Bilal was one of seven enslaved Muslims whom Abu Bakr freed before the Hijra. The others were Amir ibn Fuhayra and five women, among them Zinnira and Umm Ubays. Abu Bakr’s father asked why he spent his money on the weak, when strong men might have defended him. He replied that he did it for God, and the closing verses of Surah al-Layl were said to have been revealed about him.
 body_ar: |
-  وثبت كل قبيلة على من فيها من ضعفاء المسلمين، تحبسهم وتعذبهم بالضرب والجوع والعطش. وكان بلال بن رباح رضي الله عنه قد وُلد في الرق عند بني جمح. ويروي ابن إسحاق أن أمية بن خلف كان يخرجه إذا حميت الظهيرة، فيطرحه على ظهره في بطحاء مكة، ويأمر بصخرة عظيمة فتوضع على صدره، ويتوعده بأن يبقى كذلك حتى يموت، أو يكفر بالنبي ﷺ ويعبد اللات والعزى. فلا يزيد بلال على كلمة يرددها: «أحد، أحد».
+  عدَت كل قبيلة على من فيها من ضعفاء المسلمين، تحبسهم وتعذبهم بالضرب والجوع والعطش. وكان بلال بن رباح رضي الله عنه قد وُلد في الرق عند بني جمح. ويروي ابن إسحاق أن أمية بن خلف كان يخرجه إذا حميت الظهيرة، فيطرحه على ظهره في بطحاء مكة، ويأمر بصخرة عظيمة فتوضع على صدره، ويتوعده بأن يبقى كذلك حتى يموت، أو يكفر بالنبي ﷺ ويعبد اللات والعزى. فلا يزيد بلال على كلمة يرددها: «أحد، أحد».
 
   ومرّ به أبو بكر رضي الله عنه يومًا وهم يعذبونه، وكانت داره في بني جمح، فقال لأمية: «ألا تتقي الله في هذا المسكين؟ حتى متى؟». فردّ بأنه هو الذي أفسده، فلينقذه. فعرض عليه أبو بكر غلامًا أقوى منه على دين أمية، وأخذ بلالًا فأعتقه. وكان عمر رضي الله عنه يقول: «أبو بكر سيدنا، وأعتق سيدنا».
 
-  وبلال واحد من سبعة من المسلمين الأرقّاء أعتقهم أبو بكر قبل الهجرة، والباقون عامر بن فهيرة وخمس نساء، منهن زِنّيرة وأم عُبيس، رضي الله عنهم. وسأله أبوه لمَ يعتق الضعفاء ولا يعتق رجالًا أشداء يدافعون عنه، فأجاب بأنه إنما يريد وجه الله. وكان يقال إن خواتيم سورة الليل نزلت فيه.
+  وبلال واحد من سبعة من المسلمين الأرقّاء أعتقهم أبو بكر قبل الهجرة، والباقون عامر بن فهيرة وخمس نساء، منهن زِنّيرة وأم عُبيس، رضي الله عنهم. وسأل أبو قحافة رضي الله عنه ابنه أبا بكر لمَ يعتق الضعفاء ولا يعتق رجالًا أشداء يدافعون عنه، فأجاب بأنه إنما يريد وجه الله. وكان يقال إن خواتيم سورة الليل نزلت فيه.
 caveat_en: >-
   Al-Bukhari confirms that Abu Bakr bought and freed Bilal; the details are Ibn Ishaq’s, and other reports say that the price was paid in money. The date and the exact place are unknown.
 caveat_ar: >-

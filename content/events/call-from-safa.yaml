@@ -14,7 +14,7 @@ body_en: |
 
   “Tell me,” he said, “if I informed you that there were horsemen in the valley, about to attack you, would you believe me?” They said that they would: they had never known him to tell anything but the truth. “Then I am a warner to you,” he said, “before a severe punishment.”
 
-  The answer came from his own uncle. “May you perish for the rest of the day!” said Abu Lahab. “Is this what you gathered us for?” And he got up to go. Surah al-Masad was revealed in reply, turning the curse back on him and declaring that his wealth would not save him. He became one of the three most persistent enemies of the Prophet ﷺ in Makkah, with Abu Jahl and Uqba ibn Abi Mu‘ayt.
+  The answer came from his own uncle. “May you perish for the rest of the day!” said Abu Lahab. “Is this what you gathered us for?” And he got up to go. Surah al-Masad was revealed in reply, turning the curse back on him and declaring that his wealth would not save him. Ibn Sa‘d counts him as one of the three most persistent enemies of the Prophet ﷺ in Makkah, with Abu Jahl and Uqba ibn Abi Mu‘ayt.
 
   Al-Safa is now inside al-Masjid al-Haram. Its bare rock can still be seen at the southern end of the gallery where pilgrims walk to and from al-Marwa.
 body_ar: |
@@ -22,7 +22,7 @@ body_ar: |
 
   فقال: «أرأيتكم لو أخبرتكم أن خيلًا بالوادي تريد أن تغير عليكم، أكنتم مصدقيّ؟». قالوا: نعم، ما جرّبنا عليك إلا صدقًا. قال: «فإني نذير لكم بين يدي عذاب شديد».
 
-  وجاءه الرد من عمه أبي لهب، إذ قال: «تبًّا لك سائر اليوم! ألهذا جمعتنا؟»، ثم قام. فنزلت سورة المسد تردّ عليه دعاءه، وتخبر أن ماله لن ينفعه. وقد صار أحد ثلاثة هم أشد أهل مكة عداوة للنبي ﷺ، مع أبي جهل وعقبة بن أبي معيط.
+  وجاءه الرد من عمه أبي لهب، إذ قال: «تبًّا لك سائر اليوم! ألهذا جمعتنا؟»، ثم قام. فنزلت سورة المسد تردّ عليه دعاءه، وتخبر أن ماله لن ينفعه. ويعدّه ابن سعد أحد ثلاثة هم أشد أهل مكة عداوة للنبي ﷺ، مع أبي جهل وعقبة بن أبي معيط.
 
   والصفا اليوم داخل المسجد الحرام، ولا يزال صخره ظاهرًا في الطرف الجنوبي من المسعى، حيث يسعى الحجاج بينه وبين المروة.
 caveat_en: >-
@@ -53,7 +53,7 @@ verses:
   - surah: 111
     ayah: 1
     relation: revealed
-    meaning_en: May the hands of Abu Lahab be ruined, and ruined he is.
+    meaning_en: Ruin to both of Abu Lahab’s hands! And ruin has overtaken him.
   - surah: 111
     ayah: 2
     relation: revealed

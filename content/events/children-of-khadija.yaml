@@ -14,13 +14,13 @@ body_en: |
 
   Ibn Sa‘d preserves a few details of the household. The midwife was Salma, a freedwoman of the children’s great-aunt Safiyya. Khadija arranged a nurse before each birth, and marked the arrival of a boy with two sheep and of a girl with one.
 
-  The sons did not live. Al-Qasim died at the age of two, and Abdullah too died in Makkah. One of the chiefs of Quraysh, al-As ibn Wa’il, then said that the father’s line was cut off, and it is reported that the last verse of Surah al-Kawthar came in answer. The daughters all grew up, accepted Islam and emigrated to Madinah. When Aisha once protested that he spoke as though there had been no woman in the world but Khadija, he recounted her qualities and added, “And I had children by her.”
+  The sons did not live. Al-Qasim died at the age of two, and Abdullah too died in Makkah. One of the chiefs of Quraysh, al-As ibn Wa’il, then said that the father’s line was cut off, and it is reported that the last verse of Surah al-Kawthar came in answer. The daughters all grew up, accepted Islam and emigrated to Madinah. When Aisha once protested that the Prophet ﷺ spoke as though there had been no woman in the world but Khadija, he recounted her qualities and added, “And I had children by her.”
 body_ar: |
-  خديجة رضي الله عنها أم أولاد النبي ﷺ جميعًا إلا إبراهيم، الذي ولدته مارية القبطية رضي الله عنها بعد ذلك بزمن طويل. ويذكر الأزرقي أنها ولدتهم كلهم في دارها. وأولهم القاسم، وبه كان أبوه يُكنى. وبناته أربع: زينب ورقية وأم كلثوم وفاطمة رضي الله عنهن. وله عند ابن سعد ابن ثانٍ هو عبد الله، وُلد في الإسلام ولُقّب بالطيب والطاهر.
+  خديجة رضي الله عنها أم أولاد النبي ﷺ جميعًا إلا إبراهيم، الذي ولدته مارية القبطية رضي الله عنها بعد ذلك بزمن طويل. ويذكر الأزرقي أن خديجة ولدت أولادها كلهم في دارها. وأولهم القاسم، وبه كان أبوه يُكنى. وبناته أربع: زينب ورقية وأم كلثوم وفاطمة رضي الله عنهن. وله عند ابن سعد ابن ثانٍ هو عبد الله، وُلد في الإسلام ولُقّب بالطيب والطاهر.
 
   وحفظ ابن سعد شيئًا من أخبار هذا البيت: فالقابلة سلمى مولاة صفية عمة أبيهم رضي الله عنهما، وكانت خديجة تُعدّ المرضعة قبل كل ولادة، وتذبح عن الغلام شاتين وعن البنت شاة.
 
-  ولم يعِش الابنان؛ فمات القاسم وهو ابن سنتين، ثم مات عبد الله بمكة. فقال العاص بن وائل، أحد زعماء قريش، إن نسل أبيهما قد انقطع، فيُروى أن الآية الأخيرة من سورة الكوثر نزلت ردًّا عليه. أما البنات فكبرن جميعًا وأسلمن وهاجرن إلى المدينة. ولما قالت له عائشة رضي الله عنها يومًا: كأنه لم يكن في الدنيا امرأة إلا خديجة، عدّد فضائلها وقال: «وكان لي منها ولد».
+  ولم يعِش الابنان؛ فمات القاسم وهو ابن سنتين، ثم مات عبد الله بمكة. فقال العاص بن وائل، أحد زعماء قريش، إن نسل أبيهما قد انقطع، فيُروى أن الآية الأخيرة من سورة الكوثر نزلت ردًّا عليه. أما البنات فكبرن جميعًا وأسلمن وهاجرن إلى المدينة. ولما قالت عائشة رضي الله عنها للنبي ﷺ يومًا: كأنه لم يكن في الدنيا امرأة إلا خديجة، عدّد فضائلها وقال: «وكان لي منها ولد».
 caveat_en: >-
   The births span many years, and their dates and order are disputed. Ibn Ishaq counts al-Tayyib and al-Tahir as two separate sons and says that the boys all died before Islam. The report about Surah al-Kawthar has a weak chain of narrators.
 caveat_ar: >-
@@ -48,4 +48,4 @@ verses:
   - surah: 108
     ayah: 3
     relation: related
-    meaning_en: It is the one who hates you who is cut off.
+    meaning_en: The man who hates you is himself the one left with no legacy.

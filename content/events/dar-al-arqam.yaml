@@ -12,13 +12,13 @@ aliases: [Darul Arqam, Arkam, Dar al-Khayzuran, الأرقم بن أبي الأ�
 body_en: |
   Men and women were entering Islam in small groups, and it was beginning to be talked about in Makkah. The believers needed somewhere to be with the Prophet ﷺ out of sight. They found it in the house of al-Arqam ibn Abi al-Arqam, one of the earliest Muslims. He belonged to Makhzum, the clan of Abu Jahl, and his house stood by the hill of al-Safa, a short walk from the Kaaba.
 
-  Al-Azraqi records that the Prophet ﷺ stayed hidden there. The house served for some years: Ibn Ishaq, telling of a later day, speaks of the Companions assembled in a house at al-Safa, nearly forty men and women, with the Prophet ﷺ among them. It was there that Umar would come to declare his Islam. Teaching went on in other homes as well. Khabbab ibn al-Aratt, for one, used to visit Umar’s sister Fatima to teach her the Quran, while she and her husband kept their faith secret.
+  Al-Azraqi records that the Prophet ﷺ stayed hidden there. Ibn Ishaq, telling of a later day, speaks of the Companions assembled in a house at al-Safa, nearly forty men and women, with the Prophet ﷺ among them. It was there that Umar would come to declare his Islam. Teaching went on in other homes as well. Khabbab ibn al-Aratt, for one, used to visit Umar’s sister Fatima to teach her the Quran, while she and her husband kept their faith secret.
 
   By al-Azraqi’s time, in the third century after the Hijra, the property was known as the house of al-Khayzuran and contained a mosque. It was removed in the modern enlargement of al-Masjid al-Haram, and no building marks it now.
 body_ar: |
   أخذ الناس يدخلون في الإسلام جماعات صغيرة من الرجال والنساء، وبدأ ذكره يفشو بمكة. واحتاج المؤمنون إلى مكان يلقون فيه النبي ﷺ بعيدًا عن الأعين، فوجدوه في دار الأرقم بن أبي الأرقم رضي الله عنه، وهو من السابقين إلى الإسلام. وكان من بني مخزوم، رهط أبي جهل، وداره عند الصفا على مقربة من الكعبة.
 
-  ويذكر الأزرقي أن النبي ﷺ كان مختبئًا فيها. وظلت الدار مجتمعًا لهم سنوات؛ فابن إسحاق يتحدث في خبر لاحق عن اجتماع الصحابة في بيت عند الصفا، وهم قريب من أربعين بين رجال ونساء، ومعهم النبي ﷺ. وإليها سيأتي عمر رضي الله عنه ليعلن إسلامه. وكان التعليم يجري في بيوت أخرى أيضًا؛ فكان خباب بن الأرتّ رضي الله عنه يتردد على فاطمة أخت عمر رضي الله عنها يقرئها القرآن، وهي وزوجها يكتمان إسلامهما.
+  ويذكر الأزرقي أن النبي ﷺ كان مختبئًا فيها. ويتحدث ابن إسحاق في خبر لاحق عن اجتماع الصحابة في بيت عند الصفا، وهم قريب من أربعين بين رجال ونساء، ومعهم النبي ﷺ. وإليها سيأتي عمر رضي الله عنه ليعلن إسلامه. وكان التعليم يجري في بيوت أخرى أيضًا؛ فكان خباب بن الأرتّ رضي الله عنه يتردد على فاطمة أخت عمر رضي الله عنها يقرئها القرآن، وهي وزوجها يكتمان إسلامهما.
 
   وفي زمن الأزرقي، في القرن الثالث الهجري، كانت الدار تُعرف بدار الخيزران وفيها مسجد. ثم أُزيلت في توسعة المسجد الحرام الحديثة، وليس في موضعها اليوم بناء يدل عليها.
 caveat_en: >-

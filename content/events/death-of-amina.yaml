@@ -18,7 +18,7 @@ body_en: |
 
   Long afterwards, as a prophet, he visited her grave. Abu Hurayra relates that he wept, and that those around him wept with him. He told them that he had asked his Lord’s leave to pray for her forgiveness and had not been given it, and had asked leave to visit her grave and been given it. Ibn Sa‘d dates the visit to the journey to al-Hudaybiya, and adds that he tended the grave and explained his tears: “Tenderness for her overcame me, and I wept.”
 body_ar: |
-  لما بلغ محمد ﷺ ست سنين خرجت به آمنة إلى يثرب ليزور أخوال جده، بني عدي بن النجار. وسافروا على بعيرين، ومعهما حاضنته أم أيمن رضي الله عنها، وأقاموا شهرًا في الدار التي دُفن فيها أبوه.
+  لما بلغ محمد ﷺ ست سنين خرجت به آمنة إلى يثرب ليزور أخوال جده، بني عدي بن النجار. وكانت معهما حاضنته أم أيمن رضي الله عنها، فساروا على بعيرين، وأقاموا شهرًا في الدار التي دُفن فيها أبوه.
 
   ويروي ابن سعد أن تلك الزيارة بقيت في ذاكرته؛ فبعد قرابة نصف قرن، وقد صارت المدينة داره، نظر إلى حصن القوم فعرفه، وذكر أنه كان يلعب عليه مع صبية اسمها أنيسة، وأنه كان هو وغلمان من أخواله يطيّرون طائرًا يقع عليه. ونظر إلى الدار فقال: «ههنا نزلت بي أمي»، وذكر أنه أحسن العوم في بئرهم.
 

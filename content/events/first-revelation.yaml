@@ -90,7 +90,7 @@ verses:
   - surah: 96
     ayah: 4
     relation: revealed
-    meaning_en: the One who taught by means of the pen,
+    meaning_en: the One who gave knowledge through the pen,
   - surah: 96
     ayah: 5
     relation: revealed

@@ -10,7 +10,7 @@ greg_text_en: c. 615 CE
 greg_text_ar: نحو 615 م
 aliases: [Khabab ibn al-Aratt, Sanaa, Hadramawt, خباب بن الأرت, ولكنكم تستعجلون]
 body_en: |
-  Khabbab ibn al-Aratt was a smith who made swords, and his faith cost him his earnings. When he went to collect a debt from al-As ibn Wa’il, he was told that he would not be paid until he disowned the Prophet ﷺ. Not until al-As had died and been raised again, Khabbab answered. Then he could wait, al-As sneered, for he would have wealth and children there and would settle up. A passage of Surah Maryam was revealed about that boast.
+  Khabbab ibn al-Aratt was a smith who made swords, and his faith cost him money that he had earned. When he went to collect a debt from al-As ibn Wa’il, he was told that he would not be paid until he disowned the Prophet ﷺ. Not until al-As had died and been raised again, Khabbab answered. “Then leave me until I die and am raised,” al-As sneered. “I shall be given wealth and children, and I will pay you.” A passage of Surah Maryam was revealed about that boast.
 
   The Muslims had suffered much at the idolaters’ hands when Khabbab and some others came to the Prophet ﷺ. They found him lying in the shade of the Kaaba, with his cloak for a pillow. “Will you not ask for help for us?” they said. “Will you not pray to God for us?”
 
@@ -18,7 +18,7 @@ body_en: |
 
   Khabbab lived to see easier days, and they troubled him. Visitors to his sickbed heard him speak of the friends who had gone before, with nothing of their reward spent in this world.
 body_ar: |
-  كان خباب بن الأرتّ رضي الله عنه حدّادًا يصنع السيوف، وقد كلّفه إيمانه كسبه. فقد جاء يتقاضى دينًا له على العاص بن وائل، فأبى أن يعطيه حتى يكفر بالنبي ﷺ. فقال خباب إنه لن يكفر حتى يموت العاص ثم يُبعث. فقال العاص ساخرًا: فلينتظر إذن، فسيكون له هناك مال وولد ويقضيه. فنزلت في قوله هذا آيات من سورة مريم.
+  كان خباب بن الأرتّ رضي الله عنه حدّادًا يصنع السيوف، وقد مُنع حقَّه بسبب إيمانه. فقد جاء يتقاضى دينًا له على العاص بن وائل، فأبى أن يعطيه حتى يكفر بالنبي ﷺ. فقال خباب إنه لن يكفر حتى يموت العاص ثم يُبعث. فقال العاص ساخرًا: «دعني حتى أموت وأُبعث، فسأوتى مالًا وولدًا فأقضيك». فنزلت في قوله هذا آيات من سورة مريم.
 
   وكان المسلمون قد لقوا من المشركين شدة حين جاء خباب في نفر إلى النبي ﷺ، فوجدوه متوسدًا بردة له في ظل الكعبة، فقالوا: «ألا تستنصر لنا؟ ألا تدعو الله لنا؟».
 
@@ -49,4 +49,4 @@ verses:
   - surah: 19
     ayah: 77
     relation: revealed
-    meaning_en: Have you considered the man who rejects Our signs and says, “I am sure to be given wealth and children”?
+    meaning_en: What do you make of the man who denied Our signs and then said, “Wealth and children are sure to be granted to me”?

@@ -14,7 +14,7 @@ body_en: |
 
   In Ibn Sa‘d’s account she first sent Nafisa bint Munya to sound him out. Nafisa asked what kept him from marrying. “I have nothing to marry with,” he said. And if that were taken care of, and he were invited to beauty, wealth and honour? He asked whom she meant, and on hearing the name, how such a thing could be. “Leave that to me,” she said.
 
-  He came with his uncles at the hour that Khadija set, and her uncle Amr ibn Asad gave her in marriage. Ibn Hisham says that the bridal gift was twenty young camels and that the groom was twenty-five. She was his first wife, and he took no other while she lived. Long after her death he spoke of her so often that Aisha, who had never seen her, was more jealous of her than of any other wife; when he slaughtered a sheep he would send portions to Khadija’s friends.
+  He came with his uncles at the hour that Khadija set, and her uncle Amr ibn Asad gave her in marriage. Ibn Hisham says that the bridal gift was twenty young camels and that the groom was twenty-five. She was his first wife, and he took no other while she lived. Long after her death he spoke of her so often that Aisha, who had never seen her, was more jealous of her than of any other wife; sometimes he would slaughter a sheep and send portions to Khadija’s friends.
 
   They lived in her house, which remained his home until the Hijra. Al-Azraqi records that the caliph Mu‘awiya later bought it and made it a mosque. It no longer stands, and its site is within the precincts of al-Masjid al-Haram.
 body_ar: |

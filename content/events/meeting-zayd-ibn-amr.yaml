@@ -17,7 +17,7 @@ body_en: |
 
   Abdullah ibn Umar relates that Muhammad ﷺ met him in the lower part of Baldah, a valley on the road to Jeddah, before any revelation had come. A meal was set out, and Zayd would not eat. He ate nothing slaughtered at the sacrificial stones, he explained, and only meat over which God’s name had been spoken. He used to reproach Quraysh for it: God created the sheep, sent down water for it from the sky and made the earth grow its food, and then they killed it in another’s name.
 
-  Asma’, the daughter of Abu Bakr, remembered him leaning against the Kaaba and telling Quraysh that he alone among them followed the religion of Ibrahim. When a man meant to kill his infant daughter, Zayd would take her and bear the cost of raising her, then offer her back when she had grown. In Ibn Ishaq’s account he would say that if he knew how God best liked to be worshipped he would worship Him so, and would bow down on the palm of his hand. He was killed on his way home from the north, without seeing the coming of Islam.
+  Asma’, the daughter of Abu Bakr, remembered him leaning against the Kaaba and telling Quraysh that he alone among them followed the religion of Ibrahim. When a man meant to kill his infant daughter, Zayd would take her and bear the cost of raising her, then offer her back when she had grown. In Ibn Ishaq’s account he would say that if he knew how God best liked to be worshipped he would worship Him so, and would bow down on the palm of his hand. He was killed on his way home from Syria, without seeing the coming of Islam.
 body_ar: |
   لم يكن أهل مكة كلهم راضين بأصنامها. فقد اعتزلها زيد بن عمرو بن نفيل، وخرج إلى الشام يبحث عن الدين، فسأل عالمًا من اليهود وآخر من النصارى، فدلّه كلاهما آخر الأمر على دين إبراهيم عليه السلام الذي لم يعبد إلا الله. فخرج زيد ورفع يديه يُشهد الله أنه على ذلك الدين.
 
@@ -38,6 +38,9 @@ sources:
   - collection: bukhari
     reference: '3828'
     search_phrase: وكان يحيي الموءودة
+  - collection: bukhari
+    reference: '5499'
+    search_phrase: سفرة فيها لحم فأبى أن يأكل
   - collection: ibn_hisham
     reference: '1/224'
     search_phrase: فاعتزل الأوثان والميتة والدم

@@ -17,7 +17,7 @@ body_en: |
 
   He did not forget her. In Makkah he gave her gifts and Khadija treated her with honour, and after the Hijra he went on sending her presents and clothing. News of her death reached him in 7 AH, as he returned from Khaybar. He asked after Masruh, and was told that the son had died before his mother and that none of her family was left.
 body_ar: |
-  قبل أن تُلتمس للوليد مرضعة من البادية أرضعته أيامًا ثويبة، مولاة عمه أبي لهب، بلبن ابن لها اسمه مسروح. ويروي ابن سعد أنها كانت قد أرضعت قبله حمزة رضي الله عنه، وأرضعت بعده أبا سلمة المخزومي رضي الله عنه، فكانا أخوَي النبي ﷺ من الرضاعة.
+  قبل أن تأتي الوليدَ مرضعةٌ من البادية أرضعته ثويبة أيامًا، وهي مولاة عمه أبي لهب، وكان لها رضيع اسمه مسروح. ويروي ابن سعد أنها كانت قد أرضعت قبل النبي ﷺ حمزة رضي الله عنه، وأرضعت بعده أبا سلمة المخزومي رضي الله عنه، فكانا أخوَيه من الرضاعة.
 
   وكان الرضاع قرابة باقية. فبعد عقود، حين تحدّث الناس أنه يريد الزواج من ابنة أبي سلمة، أجاب بأنها ابنة أخيه من الرضاعة، وقال: «أرضعتني وأبا سلمة ثويبة».
 
@@ -30,6 +30,9 @@ sources:
   - collection: bukhari
     reference: '5101'
     search_phrase: أرضعتني وأبا سلمة ثويبة
+  - collection: bukhari
+    reference: '2645'
+    search_phrase: هي بنت أخي من الرضاعة
   - collection: ibn_sad
     reference: '1/87'
     search_phrase: يقال له مسروح

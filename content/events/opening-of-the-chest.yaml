@@ -25,9 +25,9 @@ body_ar: |
 
   وعجبت آمنة أن تعيده مَن كانت حريصة على بقائه عندها، وألحّت عليها حتى صدَقتها الخبر. فسألتها: أتخوّفتِ عليه الشيطان؟ قالت: نعم. فقالت آمنة: «كلا، والله ما للشيطان عليه من سبيل، وإن لبُنيّ لشأنًا». ثم استبقته عندها، وصرفت حليمة بكلمة طيبة.
 caveat_en: >-
-  Muslim’s report is sound but gives no place or age. Ibn Ishaq puts it among Banu Sa‘d some months after the child turned two; others say that he was four or five. A second opening of the chest is reported on the Night Journey.
+  Muslim’s report is sound but gives no place or age. Ibn Ishaq puts it among Banu Sa‘d some months after the child turned two; Ibn Sa‘d makes him four, and others five. A second opening of the chest is reported on the Night Journey.
 caveat_ar: >-
-  حديث مسلم صحيح، وليس فيه ذكر المكان ولا السن. وعند ابن إسحاق أن ذلك كان في بني سعد بعد تمام السنتين بأشهر، وقيل كان ابن أربع أو خمس. ورُوي شق الصدر مرة أخرى ليلة الإسراء.
+  حديث مسلم صحيح، وليس فيه ذكر المكان ولا السن. وعند ابن إسحاق أن ذلك كان في بني سعد بعد تمام السنتين بأشهر، وعند ابن سعد أنه كان ابن أربع، وقيل ابن خمس. ورُوي شق الصدر مرة أخرى ليلة الإسراء.
 sources:
   - collection: muslim
     reference: '162'
@@ -38,3 +38,6 @@ sources:
   - collection: ibn_hisham
     reference: '1/165'
     search_phrase: ما للشيطان عليه من سبيل
+  - collection: ibn_sad
+    reference: '1/90'
+    search_phrase: ولما بلغ أربع سنين كان يغدو

@@ -26,9 +26,9 @@ body_ar: |
 
   وقصرت النفقة عن استيعاب البناء القديم كله. وقد أخبر النبي ﷺ عائشة رضي الله عنها فيما بعد أن ذلك سبب بقاء جزء من البيت خارج جدرانه، وأن قريشًا رفعت الباب لتُدخل من شاءت وتمنع من شاءت. والأمران ظاهران اليوم: فالباب مرتفع عن الأرض، والجزء المتروك داخل جدار الحِجر القصير المقوّس.
 caveat_en: >-
-  Al-Bukhari and Muslim record the carrying of the stones, and al-Bukhari the shortage of money. The judgement over the Black Stone and the age of thirty-five come from the early biographers; some reports make him younger.
+  Al-Bukhari and Muslim record the carrying of the stones and the shortage of money. The judgement over the Black Stone and the age of thirty-five come from the early biographers; some reports make him younger.
 caveat_ar: >-
-  نقل الحجارة ثابت عند البخاري ومسلم، وقصور النفقة عند البخاري. أما التحكيم في الحجر الأسود وتحديد سنّه بخمس وثلاثين فمن رواية أهل السيرة، وفي بعض الروايات أنه كان أصغر من ذلك.
+  نقل الحجارة وقصور النفقة ثابتان عند البخاري ومسلم. أما التحكيم في الحجر الأسود وتحديد سنّه بخمس وثلاثين فمن رواية أهل السيرة، وفي بعض الروايات أنه كان أصغر من ذلك.
 sources:
   - collection: bukhari
     reference: '3829'
@@ -36,6 +36,9 @@ sources:
   - collection: muslim
     reference: '340'
     search_phrase: وطمحت عيناه إلى السماء
+  - collection: muslim
+    reference: '1333'
+    search_phrase: إن قومك قصرت بهم النفقة
   - collection: bukhari
     reference: '1584'
     search_phrase: إن قومك قصرت بهم النفقة

@@ -22,9 +22,9 @@ body_ar: |
 
   ولم يكن هذا الاعتكاف غريبًا على قريش. فقد ذكر عبيد بن عمير، فيما رواه ابن إسحاق، أنه كان من أعمال البر عندهم في الجاهلية، وأن محمدًا ﷺ كان يجاور في حراء شهرًا من كل سنة، يطعم فيه من جاءه من المساكين. فإذا انقضى الشهر لم يذهب إلى بيته حتى يبدأ بالكعبة، فيطوف بها سبعًا أو ما شاء الله، ثم يرجع إلى أهله.
 caveat_en: >-
-  The reports do not say for how many years he kept this retreat.
+  The dreams and the retreat are soundly reported. The yearly month and the feeding of the poor come from Ubayd, who belonged to the generation after the Companions and names no source. The reports do not say for how many years he kept this retreat.
 caveat_ar: >-
-  لا تذكر الروايات كم سنة دام على هذه الخلوة.
+  الرؤيا والخلوة ثابتتان في الصحيح. أما مجاورة الشهر كل سنة وإطعام المساكين فمن رواية عبيد، وهو تابعي لم يسمِّ من حدّثه. ولا تذكر الروايات كم سنة دام على هذه الخلوة.
 sources:
   - collection: bukhari
     reference: '3'

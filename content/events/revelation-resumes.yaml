@@ -13,7 +13,7 @@ aliases: [Muddathir, Mudassir, Fatra, pause in revelation, the cloaked one, فت
 body_en: |
   After the first verses, revelation stopped for a time, and the silence grieved the Prophet ﷺ. Jabir ibn Abdullah heard him describe how it ended.
 
-  He had completed a stay on Hira and come down into the bed of the valley when he heard himself called. He looked ahead and behind, to the right and to the left, and saw no one. The call came again, and he raised his head. “There was the angel who had come to me at Hira,” he said, “seated on a throne between heaven and earth.” He was so overcome that he fell to the ground. Reaching home, he asked Khadija to cover him and to have cold water poured over him.
+  He had completed a stay on Hira and come down into the bed of the valley when he heard himself called. He looked ahead and behind, to the right and to the left, and saw no one. The call came again, and he raised his head. “There was the angel who had come to me at Hira,” he said, “seated on a throne between heaven and earth.” He was so overcome that he fell to the ground. He made his way to Khadija and said, “Cover me, and pour cold water over me.”
 
   As he lay wrapped in his cloak, the opening of Surah al-Muddaththir came, addressing him just as he was. The words in the cave had told him to read; these told him to get up and warn. He was to declare the greatness of his Lord, keep his clothing pure and stay away from defilement, which one of the narrators explains as the idols. The daily prayers had not yet been prescribed.
 
@@ -21,7 +21,7 @@ body_en: |
 body_ar: |
   انقطع الوحي مدة بعد الآيات الأولى، فحزن النبي ﷺ لذلك. وقد روى عنه جابر بن عبد الله رضي الله عنهما كيف انتهت تلك الفترة.
 
-  كان قد أتم مجاورته بحراء ونزل إلى بطن الوادي، فسمع من يناديه، فنظر أمامه وخلفه وعن يمينه وعن شماله فلم يرَ أحدًا. وتكرر النداء فرفع رأسه. قال: «فإذا الملَك الذي جاءني بحراء جالس على كرسي بين السماء والأرض». ففزع منه حتى هوى إلى الأرض. ولما بلغ بيته طلب من خديجة رضي الله عنها أن يدثّروه ويصبّوا عليه ماء باردًا.
+  كان قد أتم مجاورته بحراء ونزل إلى بطن الوادي، فسمع من يناديه، فنظر أمامه وخلفه وعن يمينه وعن شماله فلم يرَ أحدًا. وتكرر النداء فرفع رأسه. قال: «فإذا الملَك الذي جاءني بحراء جالس على كرسي بين السماء والأرض». ففزع منه حتى هوى إلى الأرض. ثم أتى خديجة رضي الله عنها فقال: «دثّروني وصبّوا عليّ ماء باردًا».
 
   وبينما هو متدثر بثيابه نزل مطلع سورة المدثر يناديه بحاله تلك. وكانت كلمات الغار قد أمرته بالقراءة، أما هذه فأمرته أن يقوم وينذر، وأن يعظّم ربه، ويطهّر ثيابه، ويهجر الرجز، وقد فسّره أحد الرواة بالأوثان. وكان ذلك قبل أن تُفرض الصلاة.
 

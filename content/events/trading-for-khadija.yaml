@@ -10,7 +10,7 @@ greg_text_en: c. 595 CE
 greg_text_ar: نحو 595 م
 aliases: [Maysara, Maisarah, Khadijah, caravan, Sham, merchant, ميسرة, رحلة الشام الثانية]
 body_en: |
-  By his mid-twenties Muhammad ﷺ was known in Makkah as al-Amin, the trustworthy. Khadija bint Khuwaylid, a merchant of rank and wealth, hired men to trade with her goods for a share of the profit. She heard of his truthfulness and good character, and sent to ask whether he would take her merchandise to Syria, offering more than she paid anyone else. In Ibn Sa‘d’s account Abu Talib had already been urging him to approach her, and greeted the offer as a provision that God had sent his way.
+  By the age of twenty-five Muhammad ﷺ was known in Makkah as al-Amin, the trustworthy. Khadija bint Khuwaylid, a merchant of rank and wealth, hired men to trade with her goods for a share of the profit. She heard of his truthfulness and good character, and sent to ask whether he would take her merchandise to Syria, offering more than she paid anyone else. In Ibn Sa‘d’s account Abu Talib had already been urging him to approach her, and greeted the offer as a provision that God had sent his way.
 
   He set out with her servant Maysara, and his uncles asked the men of the caravan to look after him. At Busra he sold what he had brought and bought goods for the return. It is related that a man who disagreed with him over a sale told him to swear by al-Lat and al-Uzza. “I have never sworn by them,” he replied, and the man took his word.
 
@@ -18,7 +18,7 @@ body_en: |
 
   At Marr al-Zahran, near the end of the journey, Maysara sent him ahead to give Khadija the news himself. He rode into Makkah at midday, while she was in an upper room. The venture had brought about twice the usual profit, and she paid him double what she had promised.
 body_ar: |
-  لما بلغ محمد ﷺ منتصف العشرينيات من عمره كان يُعرف في مكة بالأمين. وكانت خديجة بنت خويلد رضي الله عنها تاجرة ذات شرف ومال، تستأجر الرجال ليتّجروا في مالها بنصيب من الربح. فلما بلغها صدقه وكرم خلقه عرضت عليه أن يخرج بتجارتها إلى الشام، على أن تعطيه أفضل مما تعطي غيره. وعند ابن سعد أن أبا طالب كان قد حثّه على أن يعرض نفسه عليها، فلما جاء عرضها رآه رزقًا ساقه الله إليه.
+  لما بلغ محمد ﷺ الخامسة والعشرين كان يُعرف في مكة بالأمين. وكانت خديجة بنت خويلد رضي الله عنها تاجرة ذات شرف ومال، تستأجر الرجال ليتّجروا في مالها بنصيب من الربح. فلما بلغها صدقه وكرم خلقه عرضت عليه أن يخرج بتجارتها إلى الشام، على أن تعطيه أفضل مما تعطي غيره. وعند ابن سعد أن أبا طالب كان قد حثّه على أن يعرض نفسه عليها، فلما جاء عرضها رآه رزقًا ساقه الله إليه.
 
   فخرج ومعه غلامها ميسرة، وأوصى به أعمامه أهل القافلة. وفي بصرى باع ما حمله واشترى ما أراد. ويُروى أن رجلًا خالفه في بيع فطلب منه أن يحلف باللات والعزى، فقال: «ما حلفت بهما قط»، فقبل الرجل قوله.
 

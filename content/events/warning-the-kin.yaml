@@ -15,13 +15,13 @@ body_en: |
 
   Abu Hurayra relates that he called Quraysh together and spoke to them in narrowing circles. He began with the descendants of their distant ancestor Ka‘b ibn Lu’ayy, went on to those of Murra, then Abd Shams and Abd Manaf, then Hashim, then Abd al-Muttalib. To each he said the same: “Save yourselves from the Fire.”
 
-  At last he named individuals. He told his uncle al-Abbas, and then his aunt Safiyya, that he could be of no help to them against God. He ended with his own daughter: “Fatima, ask me for whatever you wish of my wealth; I can be of no help to you against God.” In a town where a person’s safety and standing came from the clan, he was telling his own family that kinship, even with a prophet, would not answer for them. Yet he did not disown them. They had a bond of blood with him, he said, and he would keep it watered.
+  At last he named individuals. He told his uncle al-Abbas, and then his aunt Safiyya, that he could be of no help to them against God. He ended with his own daughter: “Fatima, ask me for whatever you wish of my wealth; I can be of no help to you against God.” In Aisha’s account he made the same offer to all the descendants of Abd al-Muttalib: they could ask for what they liked of his wealth, but he had no power to do anything for them against God. Yet he did not disown them. They had a bond of blood with him, he said, and he would keep it watered, meaning that he would go on honouring it.
 body_ar: |
   مضت ثلاث سنين، فيما يذكر ابن إسحاق، والدعوة تنتقل سرًّا من فرد إلى فرد. ثم نزلت آية من سورة الشعراء تأمر النبي ﷺ أن ينذر أقرب الناس إليه، وتلتها آية تأمره باللين لمن اتبعه من المؤمنين.
 
   ويروي أبو هريرة رضي الله عنه أنه دعا قريشًا فاجتمعوا، فعمّ ثم خصّ. بدأ ببني جدهم البعيد كعب بن لؤي، ثم بني مرة، ثم بني عبد شمس وبني عبد مناف، ثم بني هاشم، ثم بني عبد المطلب، يقول لكل منهم: «أنقذوا أنفسكم من النار».
 
-  ثم نادى أفرادًا بأسمائهم، فقال لعمه العباس ثم لعمته صفية رضي الله عنهما إنه لا يغني عنهما من الله شيئًا. وختم بابنته فاطمة رضي الله عنها فقال لها: «سليني ما شئت من مالي، لا أغني عنك من الله شيئًا». وهكذا أعلن لأهله، في بلد يستمد فيه المرء أمنه ومكانته من عشيرته، أن القرابة لا تنوب عن صاحبها ولو كانت قرابة نبي. على أنه لم يتبرأ منهم، بل قال: «غير أن لكم رحمًا سأبلّها ببلالها»، أي سأصلها.
+  ثم نادى أفرادًا بأسمائهم، فقال لعمه العباس ثم لعمته صفية رضي الله عنهما إنه لا يغني عنهما من الله شيئًا. وختم بابنته فاطمة رضي الله عنها فقال لها: «سليني ما شئت من مالي، لا أغني عنك من الله شيئًا». وفي حديث عائشة رضي الله عنها أنه قال مثل ذلك لبني عبد المطلب جميعًا: «لا أملك لكم من الله شيئًا، سلوني من مالي ما شئتم». على أنه لم يتبرأ منهم، بل قال: «غير أن لكم رحمًا سأبلّها ببلالها»، أي سأصلها.
 caveat_en: >-
   This may be the same occasion as the call from al-Safa, where Aisha’s report in Muslim places it. A version in which he names a successor at a family meal is not in al-Bukhari or Muslim; Sunni hadith critics reject its chain of narrators, while Shia scholars accept it.
 caveat_ar: >-

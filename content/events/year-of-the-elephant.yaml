@@ -68,7 +68,7 @@ verses:
   - surah: 105
     ayah: 2
     relation: related
-    meaning_en: Did He not make their scheme go astray,
+    meaning_en: Did He not cause their scheme to miscarry,
   - surah: 105
     ayah: 3
     relation: related
@@ -80,4 +80,4 @@ verses:
   - surah: 105
     ayah: 5
     relation: related
-    meaning_en: so that He left them like chewed straw?
+    meaning_en: until they lay like stalks that cattle have grazed?

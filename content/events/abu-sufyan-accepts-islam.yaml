@@ -26,7 +26,7 @@ body_ar: |
 
   ثم أُوقف عند مضيق الوادي والقبائل تمر على راياتها، حتى مرّ المهاجرون والأنصار لا يُرى منهم إلا الأعين من كثرة الحديد، فقال للعباس: لقد أصبح مُلك ابن أخيك عظيمًا. فقال: «إنها النبوة». ويُعرف الوادي اليوم بوادي فاطمة.
 caveat_en: >-
-  Al-Bukhari’s account says that sentries caught the three men and brought them in. Most of it is told by Urwa, of the next generation, who does not name his source.
+  Al-Bukhari’s account says that sentries caught the three men and brought them in. Most of that account is told by Urwa, of the next generation, who does not name his source.
 caveat_ar: >-
   في رواية البخاري أن الحرس أدركوا الثلاثة وجاؤوا بهم، وأكثرها من كلام عروة بن الزبير، وهو تابعي لم يسمِّ من حدّثه.
 sources:
@@ -45,3 +45,7 @@ sources:
   - collection: ibn_sad
     reference: '2/102'
     search_phrase: فأوقدوا عشرة آلاف نار
+  - collection: abudawud
+    reference: '3022'
+    search_phrase: ومن أغلق عليه داره فهو آمن
+    grade: hasan

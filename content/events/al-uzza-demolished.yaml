@@ -20,11 +20,11 @@ body_ar: |
 
   ويروي ابن إسحاق أن سادنها لما سمع بمسير خالد علّق عليها سيفه وصعد الجبل، وهو يناديها بأبيات أن تدفع عن نفسها. فهدمها خالد ورجع. وفي رواية الأزرقي أنه تذكّر بعد ذلك كيف كان أبوه يأتيها بخير إبله وغنمه فيذبحها لها، ويقيم عندها ثلاثًا ثم يرجع مسرورًا، وعجب كيف خُدع رجل في مثل رأيه حتى صار يذبح لما لا يسمع ولا يبصر.
 
-  وفي الشهر نفسه، كما يذكر ابن سعد، هدم سعد بن زيد مناة بالمشلل، وبُعث عمرو بن العاص إلى سواع صنم هذيل، رضي الله عنهما. فأنذره السادن أنه سيُمنع منه، فكسره عمرو وسأله: كيف رأيت؟ فقال: «أسلمت لله».
+  وفي الشهر نفسه، كما يذكر ابن سعد، هدم سعد بن زيد رضي الله عنه مناة بالمشلل، وبُعث عمرو بن العاص رضي الله عنه إلى سواع صنم هذيل. فأنذره السادن أنه سيُمنع منه، فكسره عمرو وسأله: كيف رأيت؟ فقال: «أسلمت لله».
 caveat_en: >-
-  The Prophet ﷺ was not present. Ibn Sa‘d and al-Azraqi add that Khalid was sent back and struck down a female figure who appeared there; Ibn Ishaq’s account lacks this. The verses name these idols but were revealed years earlier.
+  The Prophet ﷺ was not present. Ibn Sa‘d and al-Azraqi add that Khalid was sent back and struck down a female figure who appeared there, said to be al-Uzza herself; Ibn Ishaq’s account lacks this. The verses name these idols but were revealed years earlier.
 caveat_ar: >-
-  لم يشهد النبي ﷺ الهدم. ويزيد ابن سعد والأزرقي أن خالدًا أُمر بالرجوع فخرجت إليه امرأة فقتلها، وليس ذلك في رواية ابن إسحاق. والآيتان تذكران هذه الأصنام، وقد نزلتا قبل ذلك بسنين.
+  لم يشهد النبي ﷺ الهدم. ويزيد ابن سعد والأزرقي أن خالدًا أُمر بالرجوع فخرجت إليه صورة امرأة قيل إنها العزّى نفسها فضربها بسيفه، وليس ذلك في رواية ابن إسحاق. والآيتان تذكران هذه الأصنام، وقد نزلتا قبل ذلك بسنين.
 sources:
   - collection: ibn_hisham
     reference: '2/436'
@@ -47,6 +47,9 @@ sources:
   - collection: ibn_sad
     reference: '2/112'
     search_phrase: فخرج في عشرين فارسا
+  - collection: azraqi
+    reference: '1/127'
+    search_phrase: فإنك لم تهدمها فارجع إليها
 verses:
   - surah: 53
     ayah: 19

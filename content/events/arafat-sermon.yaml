@@ -34,9 +34,9 @@ body_ar: |
 
   ثم أُذّن للصلاة، فصلى الظهر ثم العصر ولم يصلِّ بينهما شيئًا. ويقوم مسجد نمرة في الموضع المتعارف عليه، عند الطرف الغربي لعرفات، وفيه تُلقى الخطبة وتُجمع الصلاتان في اليوم نفسه من كل عام.
 caveat_en: >-
-  Popular texts of the “Farewell Sermon” merge several speeches; the saying that no Arab is superior to a non-Arab is reported elsewhere, from the days at Mina. After “the Book of God”, Ibn Ishaq’s version adds the practice of His Prophet, and al-Tirmidhi’s adds his family.
+  Popular texts of the “Farewell Sermon” merge several speeches; the saying that no Arab is superior to a non-Arab is reported elsewhere, from the days at Mina. After “the Book of God”, Ibn Ishaq’s version adds the practice of His Prophet, and al-Tirmidhi’s adds his family. Ibn Ishaq gives his text of the sermon without a chain of narrators, and does not say where in the pilgrimage it was spoken.
 caveat_ar: >-
-  تجمع النصوص الشائعة لخطبة الوداع بين خطب عدة، وعبارة «لا فضل لعربي على أعجمي» مروية في مصادر أخرى من خطبة أيام منى. وبعد «كتاب الله» تزيد رواية ابن إسحاق «وسنة نبيه»، وتزيد رواية الترمذي «وعترتي أهل بيتي».
+  تجمع النصوص الشائعة لخطبة الوداع بين خطب عدة، وعبارة «لا فضل لعربي على أعجمي» مروية في مصادر أخرى من خطبة أيام منى. وبعد «كتاب الله» تزيد رواية ابن إسحاق «وسنة نبيه»، وتزيد رواية الترمذي «وعترتي أهل بيتي». وقد ساق ابن إسحاق نص الخطبة بغير إسناد، ولم يحدد في أي مواضع الحج قيلت.
 sources:
   - collection: muslim
     reference: '1218'

@@ -13,9 +13,9 @@ greg_text_en: c. February 630 CE
 greg_text_ar: نحو فبراير 630 م
 aliases: [Autas, Abu Amir al-Ashari, Abu Musa al-Ashari, أبو عامر الأشعري, أبو موسى الأشعري]
 body_en: |
-  The beaten army broke up. Malik ibn Awf made for Ta’if, some went towards Nakhla, and others camped in the valley of Awtas. The Prophet ﷺ sent a force after these under Abu Amir, and with him his nephew Abu Musa al-Ash‘ari, who tells the story.
+  The beaten army broke up. Malik ibn Awf made for Ta’if, some went towards Nakhla, and others camped in the valley of Awtas. The Prophet ﷺ sent a force after these under Abu Amir, and with it went Abu Amir’s nephew, Abu Musa al-Ash‘ari, who tells the story.
 
-  The enemy were routed, but an arrow lodged in Abu Amir’s knee. He pointed out the archer, and Abu Musa chased the man, shaming him into standing to fight, and killed him. When he came back, Abu Amir asked him to pull out the arrow. Fluid gushed from the wound. “Nephew,” he said, “give the Prophet my greeting, and ask him to pray for my forgiveness.” He handed Abu Musa the command, and died a little later.
+  The enemy were routed, but an arrow lodged in Abu Amir’s knee. He pointed out the archer, and Abu Musa chased the man, shaming him into standing to fight, and killed him. When he came back, Abu Amir asked him to pull out the arrow. Fluid gushed from the wound. “Nephew,” he said, “give the Prophet ﷺ my greeting, and ask him to pray for my forgiveness.” He handed Abu Musa the command, and died a little later.
 
   Abu Musa found the Prophet ﷺ on a bed of woven cord that had left its marks on his back and sides, and gave him the news and the message. He called for water, made his ablution and raised his hands so high that the white of his armpits showed. He asked God to forgive Abu Amir and to set him above many of His creatures on the Day of Resurrection. “And for me,” said Abu Musa. The Prophet ﷺ prayed that he too be forgiven and given an honourable welcome on that day.
 body_ar: |

@@ -10,7 +10,7 @@ greg_text_en: c. February 630 CE
 greg_text_ar: نحو فبراير 630 م
 aliases: [Hunain, Hawazin, Malik ibn Awf, هوازن, مالك بن عوف, حمي الوطيس]
 body_en: |
-  The fall of Makkah alarmed Hawazin and Thaqif, the great tribes to its east. They gathered under Malik ibn Awf, a chief of thirty, who brought along the women, children and herds so that each man would have them at his back. Old Durayd ibn al-Simma asked him whether anything turns back a man who is running, but the families stayed. The Prophet ﷺ marched out with twelve thousand, two thousand of them Makkans, and a hundred coats of mail borrowed from Safwan ibn Umayya. Someone remarked that they would not be beaten that day for lack of numbers.
+  The fall of Makkah alarmed Hawazin and Thaqif, the great tribes to its east. They gathered under Malik ibn Awf, a thirty-year-old chief, who brought along the women, children and herds so that each man would have them at his back. Old Durayd ibn al-Simma asked him whether anything turns back a man who is running, but the families stayed. The Prophet ﷺ marched out with twelve thousand, two thousand of them Makkans, and a hundred coats of mail borrowed from Safwan ibn Umayya. Someone remarked that they would not be beaten that day for lack of numbers.
 
   Jabir described how they went down into the valley of Hunayn in the half-light of dawn. The enemy had got there first and hidden in its side ravines and narrows, and they charged as one man. Under a hail of arrows the army turned and fled, no one stopping for anyone else.
 
@@ -18,7 +18,7 @@ body_en: |
 
   “Now the oven is hot,” said the Prophet ﷺ as he watched the fighting. He threw a few pebbles towards the enemy, and from that moment al-Abbas saw their attack lose its edge. By the time the last of those who had fled returned, the prisoners were already bound.
 body_ar: |
-  أفزع فتح مكة هوازن وثقيفًا، كبرى القبائل في شرقها، فاجتمعوا على مالك بن عوف وهو ابن ثلاثين سنة، فساق معهم النساء والأبناء والأموال ليقاتل كل رجل عمّن وراءه. وقال له الشيخ دريد بن الصمة: «وهل يردّ المنهزم شيء؟» لكن الأهل بقوا مع الجيش. وخرج النبي ﷺ في اثني عشر ألفًا، منهم ألفان من أهل مكة، واستعار من صفوان بن أمية مئة درع. وقال قائل: لن نُغلب اليوم من قلة.
+  أفزع فتح مكة هوازن وثقيفًا، وهما من كبريات القبائل في شرقها، فاجتمعوا على مالك بن عوف وهو ابن ثلاثين سنة، فساق معهم النساء والأبناء والأموال ليقاتل كل رجل عمّن وراءه. وقال له الشيخ دريد بن الصمة: «وهل يردّ المنهزم شيء؟» لكن الأهل بقوا مع الجيش. وخرج النبي ﷺ في اثني عشر ألفًا، منهم ألفان من أهل مكة، واستعار من صفوان بن أمية مئة درع. وقال قائل: لن نُغلب اليوم من قلة.
 
   ووصف جابر رضي الله عنه انحدارهم في وادي حنين في غبش الصبح، وقد سبقهم العدو فكمن في شعابه ومضايقه، ثم شدّ عليهم شدة رجل واحد. ورشقتهم النبال، فانكشف الناس لا يلوي أحد على أحد.
 
@@ -61,8 +61,8 @@ verses:
   - surah: 9
     ayah: 25
     relation: related
-    meaning_en: God has helped you on many fields, and on the day of Hunayn, when you were pleased with your great numbers but they did nothing for you. The earth, wide as it is, closed in on you, and you turned and fled.
+    meaning_en: God has brought you victory in many places, and He did so on the day of Hunayn. Your numbers had made you proud, yet they did nothing for you. The land, wide as it is, grew too narrow for you, and you turned your backs and ran.
   - surah: 9
     ayah: 26
     relation: related
-    meaning_en: Then God sent down His calm on His Messenger and on the believers, and sent down forces that you did not see, and punished those who disbelieved. That is what the disbelievers are repaid.
+    meaning_en: After that God let His calm settle on His Messenger and on the believers. He sent down troops that you did not see, and He punished the people who disbelieved. That is how disbelievers are repaid.

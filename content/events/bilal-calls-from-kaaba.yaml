@@ -20,7 +20,7 @@ body_ar: |
 
   وشقّ ذلك على بعضهم، فاستنكروا أن يعلو الكعبةَ عبد أسود، وقال قائل منهم: إن كان هذا يسخط الله فسيغيّره. وتربط رواية عند الأزرقي بين مقالتهم والآية التي تجعل التقوى وحدها ميزان الكرامة.
 
-  ويحكي ابن هشام خبر ثلاثة كانوا جلوسًا بفناء الكعبة. قال عتّاب بن أسيد إن الله أكرم أباه إذ مات قبل أن يسمع هذا. وقال الحارث بن هشام إنه لو علم أن محمدًا ﷺ على حق لاتبعه. وقال أبو سفيان: «لا أقول شيئًا، لو تكلمت لأخبرت عني هذه الحصى». فخرج عليهم النبي ﷺ وأعاد عليهم ما قالوا، فشهد عتّاب والحارث أنه رسول الله، إذ لم يكن معهم أحد ينقل إليه كلامهم، رضي الله عنهم.
+  ويحكي ابن هشام خبر ثلاثة كانوا جلوسًا بفناء الكعبة. قال عتّاب بن أسيد إن الله أكرم أباه إذ مات قبل أن يسمع هذا. وقال الحارث بن هشام إنه لو علم أن محمدًا ﷺ على حق لاتبعه. وقال أبو سفيان رضي الله عنه: «لا أقول شيئًا، لو تكلمت لأخبرت عني هذه الحصى». فخرج عليهم النبي ﷺ وأعاد عليهم ما قالوا، فشهد عتّاب والحارث رضي الله عنهما أنه رسول الله، إذ لم يكن معهم أحد ينقل إليه كلامهم.
 caveat_en: >-
   These reports come from the biographers and from al-Azraqi without complete chains of narrators, and they differ on who said what. The link with the verse rests on such a report.
 caveat_ar: >-
@@ -42,4 +42,4 @@ verses:
   - surah: 49
     ayah: 13
     relation: related
-    meaning_en: People, We created you from a male and a female, and made you nations and tribes so that you might know one another. The noblest of you before God is the one most mindful of Him. God is all-knowing, all-aware.
+    meaning_en: People, We made you all from one man and one woman, and formed you into peoples and tribes so that you would come to know each other. Those of you who stand highest with God are those who are most mindful of Him. God knows everything and nothing escapes Him.

@@ -24,7 +24,7 @@ body_ar: |
 caveat_en: >-
   The numbers of dead differ, and Ibn Ishaq names a third Muslim among them. The site is named by the biographers. In Muslim’s account, the Helpers too were ordered to cut down a band that Quraysh had gathered to resist.
 caveat_ar: >-
-  تختلف أعداد القتلى، ويسمّي ابن إسحاق قتيلًا ثالثًا من المسلمين. وتسمية الموضع من رواية أصحاب السير. وفي صحيح مسلم أن الأنصار أُمروا أيضًا بقتال أخلاط جمعتهم قريش للمقاومة.
+  تختلف أعداد القتلى، ويسمّي ابن إسحاق قتيلًا ثالثًا من المسلمين. وتسمية الموضع من رواية أصحاب السير. وفي صحيح مسلم أن الأنصار أُمروا أيضًا أن يحصدوا أخلاطًا جمعتهم قريش للمقاومة.
 sources:
   - collection: ibn_hisham
     reference: '2/407'

@@ -14,9 +14,9 @@ body_en: |
 
   At Dhu Tuwa, on the edge of the town, the Prophet ﷺ halted on his camel. Ibn Ishaq relates that when he saw the victory God had given him, he bowed his head in humility until his beard almost touched the saddle. On the hill of Abu Qubays, meanwhile, Abu Bakr’s blind father, Abu Quhafa, was asking his young daughter what she could see. A dark mass, she said. He told her that it was the cavalry, and when she said that it was spreading out, he asked her to hurry him home.
 
-  The army divided to enter from several sides. Khalid ibn al-Walid led the right wing, al-Zubayr the left, and Abu Ubayda took the men on foot along the floor of the valley. According to Ibn Ishaq, the commanders were to fight only those who fought them, a few named persons excepted. Sa‘d ibn Ubada, who carried the banner of the Helpers, had called out that this was the day of slaughter. The Prophet ﷺ said that Sa‘d was wrong: “This is a day on which God will honour the Kaaba.” Ibn Sa‘d adds that the banner was taken from him and given to his son Qays.
+  The army divided to enter from several sides. Khalid ibn al-Walid led the right wing, al-Zubayr the left, and Abu Ubayda took the men on foot along the floor of the valley. According to Ibn Ishaq, the commanders were to fight only those who fought them, a few named persons excepted. Sa‘d ibn Ubada, who carried the banner of the Helpers, had called out that this was the day of slaughter. The Prophet ﷺ said that Sa‘d was wrong: “This is a day on which God will honour the Kaaba.” The biographer Ibn Sa‘d adds that the banner was taken from him and given to his son Qays; Ibn Ishaq says that it went to Ali.
 
-  Aisha said that the Prophet ﷺ entered by Kada’, the pass at the upper end of Makkah. He was not in pilgrim’s dress; Jabir remembered a black turban, and Anas a helmet of mail. Abdullah ibn Mughaffal saw him on his she-camel that day reciting Surah al-Fath, his voice lingering over the words. Only Khalid’s column met a force drawn up against it.
+  Aisha said that the Prophet ﷺ entered by Kada’, the pass at the upper end of Makkah. He was not in pilgrim’s dress; Jabir remembered a black turban, and Anas a helmet of mail. Abdullah ibn Mughaffal saw him on his she-camel that day reciting Surah al-Fath, his voice lingering over the words. By Ibn Sa‘d’s account, only Khalid’s column met a force drawn up against it.
 
   Al-Zubayr planted the standard at al-Hajun, where a leather tent was pitched. Asked whether he would not stay in his own house, the Prophet ﷺ replied, “Has Aqil left us a house?”, speaking of his cousin, the son of Abu Talib. Later, in the mosque, Abu Bakr came leading his white-haired father. “Why did you not leave the old man at home, so that I could come to him?” the Prophet ﷺ asked. He sat him down, passed a hand over his chest and invited him to Islam, and Abu Quhafa accepted.
 
@@ -26,9 +26,9 @@ body_ar: |
 
   وعند ذي طوى، على مشارف البلد، وقف النبي ﷺ على راحلته. ويروي ابن إسحاق أنه لما رأى ما أكرمه الله به من الفتح خفض رأسه تواضعًا حتى كادت لحيته تمس الرحل. وكان أبو قحافة، والد أبي بكر رضي الله عنهما، على جبل أبي قبيس وقد كُفّ بصره، يسأل ابنته الصغيرة عما ترى. قالت: أرى سوادًا مجتمعًا. فأخبرها أنها الخيل، فلما قالت إن السواد انتشر طلب أن تسرع به إلى بيته.
 
-  وانقسم الجيش ليدخل من جهات عدة: خالد بن الوليد على الميمنة، والزبير على الميسرة، وأبو عبيدة على المشاة في بطن الوادي، رضي الله عنهم. ويذكر ابن إسحاق أن الأمراء أُمروا ألا يقاتلوا إلا من قاتلهم، عدا نفر سُمّوا بأعيانهم. وكان سعد بن عبادة رضي الله عنه، حامل راية الأنصار، قد قال: «اليوم يوم الملحمة»، فخطّأه النبي ﷺ وقال: «هذا يوم يعظّم الله فيه الكعبة». ويزيد ابن سعد أن الراية أُخذت منه ودُفعت إلى ابنه قيس.
+  وانقسم الجيش ليدخل من جهات عدة: خالد بن الوليد على الميمنة، والزبير على الميسرة، وأبو عبيدة على المشاة في بطن الوادي، رضي الله عنهم. ويذكر ابن إسحاق أن الأمراء أُمروا ألا يقاتلوا إلا من قاتلهم، عدا نفر سُمّوا بأعيانهم. وكان سعد بن عبادة رضي الله عنه، حامل راية الأنصار، قد قال: «اليوم يوم الملحمة»، فخطّأه النبي ﷺ وقال: «هذا يوم يعظّم الله فيه الكعبة». ويزيد ابن سعد صاحب الطبقات أن الراية أُخذت منه ودُفعت إلى ابنه قيس، وعند ابن إسحاق أنها دُفعت إلى علي، رضي الله عنهما.
 
-  وأخبرت عائشة رضي الله عنها أن النبي ﷺ دخل من كَداء، الثنية التي بأعلى مكة. ولم يكن محرمًا؛ ذكر جابر أن عليه عمامة سوداء، وذكر أنس أن على رأسه المغفر، ورآه عبد الله بن مغفل يومئذ على ناقته يقرأ سورة الفتح ويرجّع بها صوته، رضي الله عنهم. ولم يلقَ جمعًا يتصدى له إلا جناح خالد.
+  وأخبرت عائشة رضي الله عنها أن النبي ﷺ دخل من كَداء، الثنية التي بأعلى مكة. ولم يكن محرمًا؛ ذكر جابر أن عليه عمامة سوداء، وذكر أنس أن على رأسه المغفر، ورآه عبد الله بن مغفل يومئذ على ناقته يقرأ سورة الفتح ويرجّع بها صوته، رضي الله عنهم. وفي رواية ابن سعد أنه لم يلقَ جمعًا يتصدى له إلا جناح خالد.
 
   وركز الزبير الراية بالحجون حيث ضُربت قبة من جلد. وقيل للنبي ﷺ: ألا تنزل منزلك؟ فقال: «وهل ترك عقيل لنا منزلًا؟»، يعني ابن عمه عقيل بن أبي طالب. ثم جاءه أبو بكر في المسجد يقود أباه وقد ابيضّ رأسه، فقال ﷺ: «هلّا تركت الشيخ في بيته حتى أكون أنا آتيه فيه؟» وأجلسه بين يديه ومسح صدره ودعاه إلى الإسلام، فأسلم.
 
@@ -102,4 +102,4 @@ verses:
   - surah: 110
     ayah: 3
     relation: related
-    meaning_en: then glorify your Lord with praise and ask Him to forgive you. He is always ready to accept repentance.
+    meaning_en: then declare your Lord’s glory, praising Him, and seek His pardon. He has always been one who welcomes those who turn back.

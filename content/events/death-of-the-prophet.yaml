@@ -30,9 +30,9 @@ body_ar: |
 
   وحُفر قبره تحت الفراش الذي توفي عليه. ودخل الناس يصلّون عليه جماعات، الرجال ثم النساء ثم الصبيان، لا يؤمّهم أحد. والحجرة اليوم داخل مسجده تحت القبة الخضراء.
 caveat_en: >-
-  It is agreed that he died on a Monday in Rabi al-Awwal. The 12th is the best-known date, and Ibn Sa‘d also reports the 2nd, which would fall in late May.
+  The sources cited agree that he died on a Monday in Rabi al-Awwal. The 12th is the best-known date, and Ibn Sa‘d also reports the 2nd, which would fall in late May. Most Shia Muslims mark it on 28 Safar.
 caveat_ar: >-
-  المتفق عليه أن الوفاة كانت يوم اثنين من ربيع الأول. والأشهر أنها في الثاني عشر منه، ويروي ابن سعد أيضًا أنها في الثاني، وهو يوافق أواخر مايو.
+  تتفق المصادر المذكورة على أن الوفاة كانت يوم اثنين من ربيع الأول. والأشهر أنها في الثاني عشر منه، ويروي ابن سعد أيضًا أنها في الثاني، وهو يوافق أواخر مايو. ويحيي أكثر الشيعة ذكراها في الثامن والعشرين من صفر.
 sources:
   - collection: bukhari
     reference: '198'
@@ -74,4 +74,4 @@ verses:
   - surah: 3
     ayah: 144
     relation: recited
-    meaning_en: Muhammad is only a messenger, and messengers have passed away before him. If he dies or is killed, will you turn back on your heels? Whoever turns back on his heels will not harm God at all, and God will reward those who are thankful.
+    meaning_en: Muhammad is a messenger and no more; other messengers have come and gone before him. So if he dies or is killed, will you go back the way you came? Anyone who goes back does God no harm at all, and God will repay those who give thanks.

@@ -18,7 +18,7 @@ body_en: |
 
   Al-Abbas was given leave to spend the nights of Mina in Makkah so that the watering could go on. The well now lies beneath the paved court around the Kaaba, and its water is piped throughout the mosque.
 body_ar: |
-  ثم ركب النبي ﷺ يوم النحر من منى إلى الكعبة، فطاف الطواف الذي يلي الوقوف بعرفة، وبه حلّ له كل ما حرم عليه بالإحرام.
+  في يوم النحر ركب النبي ﷺ من منى إلى الكعبة، فطاف الطواف الذي يلي الوقوف بعرفة، وبه حلّ له كل ما حرم عليه بالإحرام.
 
   وجاء إلى السقاية، حيث يسقي عمه العباس رضي الله عنه الحجاج، فطلب أن يشرب. فأمر العباس ابنه الفضل رضي الله عنه أن يذهب إلى أمه فيأتي بشراب من عندها. فقال النبي ﷺ: «اسقني». قال العباس إن الناس يجعلون أيديهم فيه، فأعاد طلبه، وشرب مما يشرب منه الناس.
 
@@ -26,9 +26,9 @@ body_ar: |
 
   وأذن للعباس أن يبيت بمكة ليالي منى من أجل سقايته. والبئر اليوم تحت صحن المطاف، ويُنقل ماؤها بالأنابيب إلى أرجاء المسجد.
 caveat_en: >-
-  Jabir says that he prayed the noon prayer that day in Makkah, and Ibn Umar that he prayed it back at Mina. Ikrima, a pupil of Ibn Abbas, held that he was on his camel when he drank.
+  Jabir says that he prayed the noon prayer that day in Makkah, and Ibn Umar that he prayed it back at Mina. Ikrima, a pupil of Ibn Abbas, held that he was on his camel when he drank. The report of the exchange with al-Abbas gives no date.
 caveat_ar: >-
-  قال جابر إنه صلى الظهر يومئذ بمكة، وقال ابن عمر إنه صلاها بعد رجوعه إلى منى. وكان عكرمة، تلميذ ابن عباس، يرى أنه كان على بعيره حين شرب.
+  قال جابر إنه صلى الظهر يومئذ بمكة، وقال ابن عمر إنه صلاها بعد رجوعه إلى منى. وكان عكرمة، تلميذ ابن عباس، يرى أنه كان على بعيره حين شرب. وليس في خبر محاورته العباس رضي الله عنه ذكر لوقتها.
 sources:
   - collection: muslim
     reference: '1218'

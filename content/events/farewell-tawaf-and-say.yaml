@@ -25,6 +25,10 @@ body_ar: |
   وفي آخر شوط أمر من لم يسق الهدي أن يحلّ ويجعلها عمرة، وأخبر أنه لو استقبل من أمره ما استدبر لفعل مثلهم. فسأله سراقة بن مالك رضي الله عنه: ألعامنا هذا أم للأبد؟ فشبّك النبي ﷺ أصابعه، وأخبر أن العمرة دخلت في الحج إلى الأبد.
 
   ونزل بأعلى مكة عند الحجون. وقدم عليه علي رضي الله عنه من اليمن ببقية الهدي، وفي اليوم الثامن توجهوا جميعًا إلى منى. والمسعى اليوم رواق من أروقة المسجد، تدل فيه أضواء خضراء على موضع بطن الوادي.
+caveat_en: >-
+  Jabir quotes only a few words of each verse; they are shown here whole.
+caveat_ar: >-
+  لم ينقل جابر رضي الله عنه من كل آية إلا كلمات، والآيتان معروضتان هنا كاملتين.
 sources:
   - collection: muslim
     reference: '1218'
@@ -43,4 +47,4 @@ verses:
   - surah: 2
     ayah: 158
     relation: recited
-    meaning_en: Al-Safa and al-Marwa are among the sacred markers of God. So whoever makes Hajj to the House, or Umra, does no wrong in going between them. And if anyone does good of his own accord, God is appreciative and knows it.
+    meaning_en: Al-Safa and al-Marwa are among the sacred markers of God. So whoever makes Hajj to the House, or Umra, does no wrong in going between them. And if anyone does good of his own accord, God rewards it and knows all things.

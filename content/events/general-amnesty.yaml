@@ -14,7 +14,7 @@ body_en: |
 
   Ibn Ishaq, citing a scholar whom he does not name, describes a speech at the door of the Kaaba. In it the Prophet ﷺ cancelled old claims of blood and privilege, except the keeping of the House and the watering of pilgrims, and said that God had taken away the pride of Quraysh in their ancestors: all people are from Adam, and Adam from dust. He asked what they thought he would do with them. “Good,” they said, “a noble brother and a noble brother’s son.” The reply in this report is, “Go, for you are free.”
 
-  A few people were excepted by name, some for murder and desertion, others for abuse of the Prophet ﷺ. Ibn Sa‘d lists six men and four women, and names three of the men as put to death; Ibn Ishaq adds one of the women. Others on the list were pardoned when someone spoke for them. Ikrima, the son of Abu Jahl, fled to Yemen; his wife Umm Hakim obtained his safety and fetched him back, and he accepted Islam.
+  A few people were excepted by name, some for murder and renouncing Islam, others for abuse of the Prophet ﷺ. Ibn Sa‘d lists six men and four women, and names three of the men as put to death; Ibn Ishaq adds one of the women. Others on the list were pardoned when someone spoke for them. Ikrima, the son of Abu Jahl, fled to Yemen; his wife Umm Hakim obtained his safety and fetched him back, and he accepted Islam.
 
   Safwan ibn Umayya, who had run for the coast, was overtaken as he was about to sail by a friend carrying the turban of the Prophet ﷺ as a token of safety. He returned and asked for two months to make up his mind about Islam. He was given four.
 body_ar: |
@@ -26,9 +26,9 @@ body_ar: |
 
   أما صفوان بن أمية ففرّ إلى الساحل، فأدركه صاحب له وهو يهمّ بركوب البحر، ومعه عمامة النبي ﷺ علامةً على الأمان. فرجع وسأل أن يُمهَل شهرين ينظر في أمر الإسلام، فأُمهل أربعة أشهر.
 caveat_en: >-
-  The amnesty is soundly reported. The famous words “Go, for you are free” are not: their chain of narrators is incomplete. Lists of those excepted differ; a report in Abu Dawud has four men and two women.
+  The amnesty is soundly reported. The famous words “Go, for you are free” are not: their chain of narrators is incomplete. Lists of those excepted differ; a report in Abu Dawud has four men and two women. The words about ancestors and the recital of the verse are also in al-Tirmidhi, graded good.
 caveat_ar: >-
-  الأمان لأهل مكة ثابت، أما العبارة المشهورة «اذهبوا فأنتم الطلقاء» فإسنادها منقطع لا يثبت. وتختلف الروايات في عدد من استُثني، ففي سنن أبي داود أنهم أربعة رجال وامرأتان.
+  الأمان لأهل مكة ثابت، أما العبارة المشهورة «اذهبوا فأنتم الطلقاء» فإسنادها منقطع لا يثبت. وتختلف الروايات في عدد من استُثني، ففي سنن أبي داود أنهم أربعة رجال وامرأتان. أما ذمّ التعاظم بالآباء وتلاوة الآية فقد رواهما الترمذي أيضًا في حديث حُكم بحسنه.
 sources:
   - collection: muslim
     reference: '1780'
@@ -61,8 +61,15 @@ sources:
   - collection: ibn_sad
     reference: '2/104'
     search_phrase: ولا يحل لنا من غنائمها شيء
+  - collection: ibn_sad
+    reference: '2/108'
+    search_phrase: هل غنموا يوم الفتح شيئا
+  - collection: tirmidhi
+    reference: '3270'
+    search_phrase: خطب الناس يوم فتح مكة
+    grade: hasan
 verses:
   - surah: 49
     ayah: 13
     relation: recited
-    meaning_en: People, We created you from a male and a female, and made you nations and tribes so that you might know one another. The noblest of you before God is the one most mindful of Him. God is all-knowing, all-aware.
+    meaning_en: People, We made you all from one man and one woman, and formed you into peoples and tribes so that you would come to know each other. Those of you who stand highest with God are those who are most mindful of Him. God knows everything and nothing escapes Him.

@@ -46,4 +46,4 @@ verses:
   - surah: 60
     ayah: 1
     relation: revealed
-    meaning_en: Believers, do not take My enemies and yours as allies, offering them affection, when they have rejected the truth that came to you and have driven out the Messenger and yourselves for believing in God, your Lord, if you have indeed gone out to strive in My way and seek My approval. You show them affection in secret, but I know best what you hide and what you make known. Whoever among you does this has strayed from the right path.
+    meaning_en: Believers, do not make allies of those who are enemies to Me and to you, reaching out to them with affection. They have denied the truth that came to you, and they expel the Messenger and you because you believe in God, your Lord. Do not do it, if you have set out to strive in My cause and to please Me. You offer them affection in private, yet I know best what you have hidden and what you have shown. Whichever of you does that has lost the level road.

@@ -10,7 +10,7 @@ greg_text_en: c. March 630 CE
 greg_text_ar: نحو مارس 630 م
 aliases: [Al-Shayma, Shaima, Delegation of Hawazin, الشيماء, وفد هوازن]
 body_en: |
-  Ibn Ishaq says that six thousand women and children of Hawazin had been taken at Hunayn. The Prophet ﷺ waited more than ten nights for the tribe to come for them. At last a delegation arrived, now Muslims, asking for their families and their property. Their spokesman was from Banu Sa‘d, among whom he had been nursed, and reminded him that the women in the enclosures were his own foster aunts and the nurses who had cared for him.
+  Ibn Ishaq says that six thousand women and children of Hawazin had been taken at Hunayn. The Prophet ﷺ waited more than ten nights for the tribe to come for them. At last a delegation arrived, now Muslims, asking for their families and their property. Their spokesman was from Banu Sa‘d, among whom the Prophet ﷺ had been nursed, and reminded him that the women in the enclosures were his own foster aunts and the nurses who had cared for him.
 
   He told them that they could see how many men he had with him, and that they must choose one or the other. They chose their families. He gave up his own share and his clan’s, then addressed the army: their brothers had come in repentance, and he thought it right to return the captives. Whoever would do so freely should; whoever wanted to keep his due would be repaid from the next spoils.
 
@@ -18,7 +18,7 @@ body_en: |
 
   Ibn Ishaq also has a story that one captive, al-Shayma’, declared herself his foster sister, and proved it by a bite that he had given her as a child. He is said to have spread his cloak for her and, at her wish, sent her home with gifts.
 body_ar: |
-  يذكر ابن إسحاق أن سبي هوازن في حنين بلغ ستة آلاف من النساء والذراري. وانتظر النبي ﷺ قومهم بضع عشرة ليلة، ثم قدم وفدهم مسلمين يسألون أن يردّ إليهم أهليهم وأموالهم. وكان خطيبهم من بني سعد الذين استُرضع فيهم، فذكّره بأن في الحظائر عماته وخالاته وحواضنه اللاتي كفلنه.
+  يذكر ابن إسحاق أن سبي هوازن في حنين بلغ ستة آلاف من النساء والذراري. وانتظر النبي ﷺ قومهم بضع عشرة ليلة، ثم قدم وفدهم مسلمين يسألون أن يردّ إليهم أهليهم وأموالهم. وكان خطيبهم من بني سعد الذين استُرضع فيهم النبي ﷺ، فذكّره بأن في الحظائر عماته وخالاته وحواضنه اللاتي كفلنه.
 
   فأخبرهم أن معه من يرون من الناس، وخيّرهم بين السبي والمال، فاختاروا أهلهم. فترك لهم نصيبه ونصيب بني عبد المطلب، ثم خطب الجيش فقال إن إخوانهم جاؤوا تائبين، وإنه رأى أن يردّ إليهم سبيهم، فمن طابت نفسه بذلك فليفعل، ومن تمسّك بحقه عُوّض من أول فيء يأتي.
 

@@ -16,7 +16,7 @@ body_en: |
 
   He went in with Usama ibn Zayd, Bilal and Uthman ibn Talha, whose family were the Kaaba’s doorkeepers, and stayed a long while. When he came out people raced for the door. Abdullah ibn Umar was first through it, found Bilal standing behind it and asked where the Prophet ﷺ had prayed. Bilal showed him the spot. “I forgot to ask him how many prostrations he had made,” Ibn Umar said afterwards.
 
-  Ibn Hisham relates that Ali asked for the doorkeeping to be given to their own clan, which already supplied the pilgrims’ water. The Prophet ﷺ called for Uthman ibn Talha instead: “Here is your key, Uthman. Today is a day of kindness and of keeping faith.” The same clan, known as Banu Shayba, holds the key today.
+  Ibn Ishaq relates that Ali asked for the doorkeeping to be given to their own clan, which already supplied the pilgrims’ water. The Prophet ﷺ called for Uthman ibn Talha instead: “Here is your key, Uthman. Today is a day of kindness and of keeping faith.” The same clan, known as Banu Shayba, holds the key today.
 body_ar: |
   لما اطمأن الناس أقبل النبي ﷺ من أعلى مكة إلى المسجد، فطاف بالكعبة سبعًا على راحلته يستلم الركن بعصا معقوفة في يده. وأخبر ابن مسعود رضي الله عنه أنه كان حول البيت ثلاثمئة وستون صنمًا، فجعل النبي ﷺ يطعنها بعود وهو يتلو أن الحق جاء والباطل زهق. ويذكر ابن سعد أن أعظمها كان هبل.
 
@@ -24,7 +24,7 @@ body_ar: |
 
   ثم دخل ومعه أسامة بن زيد وبلال وعثمان بن طلحة، وهو من حجبة البيت، رضي الله عنهم، فمكث طويلًا. فلما خرج تسابق الناس إلى الباب، فكان عبد الله بن عمر رضي الله عنهما أول من دخل، فوجد بلالًا قائمًا وراء الباب، فسأله أين صلى النبي ﷺ، فأشار إلى الموضع. قال ابن عمر: «فنسيت أن أسأله كم صلى من سجدة».
 
-  ويروي ابن هشام أن عليًّا رضي الله عنه سأل أن تُجمع لقومه الحجابة مع سقاية الحاج، فدعا النبي ﷺ عثمان بن طلحة وقال: «هاك مفتاحك يا عثمان، اليوم يوم برّ ووفاء». وما زال المفتاح في أهل هذا البيت، ويُعرفون ببني شيبة.
+  ويروي ابن إسحاق أن عليًّا رضي الله عنه سأل أن تُجمع لقومه الحجابة مع سقاية الحاج، فدعا النبي ﷺ عثمان بن طلحة وقال: «هاك مفتاحك يا عثمان، اليوم يوم برّ ووفاء». وما زال المفتاح في أهل هذا البيت، ويُعرفون ببني شيبة.
 caveat_en: >-
   Bilal says that the Prophet ﷺ prayed inside the Kaaba, and Ibn Abbas that he only glorified God there; al-Bukhari records both. The words spoken on returning the key come without a complete chain of narrators.
 caveat_ar: >-
@@ -52,7 +52,7 @@ verses:
   - surah: 17
     ayah: 81
     relation: recited
-    meaning_en: "And say: Truth has come, and falsehood has vanished. Falsehood is always bound to vanish."
+    meaning_en: 'And say: The truth is here, and what is false has perished. What is false never lasts.'
   - surah: 34
     ayah: 49
     relation: recited

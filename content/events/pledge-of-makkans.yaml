@@ -10,7 +10,7 @@ greg_text_en: January 630 CE
 greg_text_ar: يناير 630 م
 aliases: [Qarn Masqala, Hind bint Utba, Bayah, قرن مسقلة, هند بنت عتبة, سوق الغنم]
 body_en: |
-  The Prophet ﷺ stayed in Makkah for about a fortnight, and its people came to give him their allegiance. Al-Azraqi preserves the memory of one who was there, al-Aswad ibn Khalaf. He saw the Prophet ﷺ at Qarn Masqala, a spur of rock by the sheep market in the upper town. Men and women came, young and old, and he took their pledge to Islam and to the testimony that there is no god but God and that Muhammad ﷺ is His servant and Messenger. Aisha said that he took women’s pledges by word alone, never by the hand.
+  The Prophet ﷺ stayed in Makkah for fifteen nights according to Ibn Ishaq, or nineteen days according to Ibn Abbas, and its people came to give him their allegiance. Al-Azraqi preserves the memory of one who was there, al-Aswad ibn Khalaf. He saw the Prophet ﷺ at Qarn Masqala, a spur of rock by the sheep market in the upper town. Men and women came, young and old, and he took their pledge to Islam and to the testimony that there is no god but God and that Muhammad ﷺ is His servant and Messenger. Aisha said that he took women’s pledges by word alone, never by the hand.
 
   The pledge was no longer to emigrate. When Mujashi‘ brought his brother after the Conquest to promise just that, he was told that the Emigrants had already taken the reward of emigration. The Prophet ﷺ would accept his pledge instead to Islam, faith and striving in God’s cause.
 
@@ -18,7 +18,7 @@ body_en: |
 
   By al-Azraqi’s day only a remnant of the spur was left, near the ravine of Ibn Amir, with a mosque beside it.
 body_ar: |
-  أقام النبي ﷺ بمكة نحو نصف شهر، وجاءه أهلها يبايعونه. وقد حفظ الأزرقي شهادة رجل حضر ذلك، هو الأسود بن خلف رضي الله عنه، إذ رأى النبي ﷺ عند قرن مسقلة، وهو نتوء من الجبل عند سوق الغنم بأعلى مكة، وقد جاءه الرجال والنساء والصغار والكبار، فبايعهم على الإسلام وشهادة أن لا إله إلا الله وأن محمدًا عبده ورسوله. وأخبرت عائشة رضي الله عنها أنه كان يبايع النساء بالكلام ولا يصافحهن.
+  أقام النبي ﷺ بمكة خمس عشرة ليلة في رواية ابن إسحاق، وتسعة عشر يومًا في قول ابن عباس رضي الله عنهما، وجاءه أهلها يبايعونه. وقد حفظ الأزرقي شهادة رجل حضر ذلك، هو الأسود بن خلف رضي الله عنه، إذ رأى النبي ﷺ عند قرن مسقلة، وهو نتوء من الجبل عند سوق الغنم بأعلى مكة، وقد جاءه الرجال والنساء والصغار والكبار، فبايعهم على الإسلام وشهادة أن لا إله إلا الله وأن محمدًا عبده ورسوله. وأخبرت عائشة رضي الله عنها أنه كان يبايع النساء بالكلام ولا يصافحهن.
 
   ولم تعد البيعة على الهجرة. فلما جاء مجاشع بأخيه رضي الله عنهما بعد الفتح ليبايع عليها، قال له النبي ﷺ: «ذهب أهل الهجرة بما فيها»، وأخبره أنه يبايعه على الإسلام والإيمان والجهاد.
 
@@ -51,8 +51,11 @@ sources:
   - collection: ibn_hisham
     reference: '2/437'
     search_phrase: بعد فتحها خمس عشرة ليلة
+  - collection: bukhari
+    reference: '4298'
+    search_phrase: بمكة تسعة عشر يوما
 verses:
   - surah: 60
     ayah: 12
     relation: related
-    meaning_en: Prophet, when believing women come to pledge to you that they will set up no partner with God, nor steal, nor commit adultery, nor kill their children, nor bring a lie that they have invented between their hands and feet, nor disobey you in what is right, then accept their pledge and ask God to forgive them. God is forgiving and merciful.
+    meaning_en: Prophet, believing women may come to give you their word that they will worship nothing alongside God, will not steal or have unlawful sex, will not kill their children, will not bring forward a falsehood made up between their own hands and feet, and will not defy you in anything right. When they do, take their word and ask God’s pardon for them. God is forgiving and merciful.

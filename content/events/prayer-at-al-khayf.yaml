@@ -14,7 +14,7 @@ body_en: |
 
   Yazid ibn al-Aswad prayed the dawn prayer with him in the mosque of al-Khayf during this pilgrimage. When the Prophet ﷺ finished and turned round, he noticed two men at the back who had not joined in, and asked for them. They were brought trembling. “What kept you from praying with us?” he asked. They said that they had already prayed at their camp. He told them that another time, if they had prayed at their camp and then came upon a congregation, they should pray with it, and it would count for them as an extra prayer.
 
-  Al-Azraqi records that old men of the Helpers used to seek out the spot where he had prayed, just in front of the minaret of their day. He also passes on a saying of Ibn Abbas that seventy prophets had prayed in this mosque. Much enlarged, it now stands among the tents of Mina, near the smallest of the three pillars.
+  Al-Azraqi records that old men of the Helpers used to seek out the spot where he had prayed, just in front of the minaret of their day. He also passes on a saying of Ibn Abbas that seventy prophets had prayed in this mosque. Much enlarged, it now stands among the tents of Mina, near the smallest of the three stoning places.
 body_ar: |
   في أيام منى نزل الحجاج حول المصلى الذي في سفح جبلها الجنوبي. فأنزل النبي ﷺ المهاجرين في مقدّم المسجد، والأنصار من ورائه، ثم نزل الناس بعدهم. وكان يصلي بهم في منى ركعتين قصرًا.
 

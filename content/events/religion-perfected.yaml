@@ -20,7 +20,7 @@ body_en: |
 body_ar: |
   بعد الصلاة ركب النبي ﷺ إلى الموقف، فجعل بطن ناقته إلى الصخرات، وطريق المشاة بين يديه، واستقبل القبلة، ولم يزل واقفًا حتى غربت الشمس. وقال: «وقفت ها هنا، وعرفة كلها موقف». واختلف ناس عند أم الفضل رضي الله عنها في صومه ذلك اليوم، فأرسلت إليه بقدح لبن، فشربه وهو على بعيره.
 
-  وفي هذا الموقف نزلت الكلمات التي يخبر الله فيها أنه أكمل للمؤمنين دينهم، وأتمّ عليهم نعمته، ورضي لهم الإسلام دينًا. وهي جزء من الآية الثالثة من سورة المائدة.
+  وفي هذا الموقف نزل ما أخبر الله فيه أنه أكمل للمؤمنين دينهم، وأتمّ عليهم نعمته، ورضي لهم الإسلام دينًا. وهو جزء من الآية الثالثة من سورة المائدة.
 
   وبعد سنين، في خلافة عمر رضي الله عنه، قال له رجل من اليهود إن في كتاب المسلمين آية لو نزلت على اليهود لاتخذوا يومها عيدًا. فسأله: أي آية؟ فتلاها. فقال عمر: «قد عرفنا ذلك اليوم والمكان الذي نزلت فيه»، وأخبر أنها نزلت على النبي ﷺ وهو قائم بعرفة يوم جمعة.
 
@@ -46,4 +46,4 @@ verses:
   - surah: 5
     ayah: 3
     relation: revealed
-    meaning_en: Forbidden to you are carrion, blood, the flesh of pigs, and whatever is dedicated to any but God; the animal that is strangled, beaten to death, killed by a fall or gored, and what a beast of prey has eaten from, unless you slaughter it in time; and what is sacrificed at the standing stones. So too is seeking your lot by divining arrows. All that is disobedience. Today the disbelievers have lost hope of overcoming your religion, so do not fear them; fear Me. Today I have perfected your religion for you, completed My blessing on you, and chosen Islam as your religion. But if anyone is forced by hunger, with no leaning towards sin, God is forgiving and merciful.
+    meaning_en: You may not eat an animal found dead, or blood, or pork, or anything offered in a name other than God’s; nor an animal that is strangled, beaten to death, killed by a fall or gored, or that a beast of prey has eaten from, unless you slaughter it in time; nor what is sacrificed at the standing stones. Nor may you seek your lot by divining arrows. All that is disobedience. On this day the disbelievers have despaired of overcoming your religion, so stand in fear of Me and not of them. On this day I have made your religion whole for you, given you My blessing in full, and been pleased for Islam to be your religion. But if starvation forces anyone, and he has no leaning towards sin, God is forgiving and merciful.

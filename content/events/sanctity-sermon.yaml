@@ -11,7 +11,7 @@ greg_text_en: January 630 CE
 greg_text_ar: يناير 630 م
 aliases: [Haram, Sanctuary, Abu Shurayh, Idhkhir, الإذخر, أبو شريح, حرمة الحرم]
 body_en: |
-  On the day after the Conquest, men of Khuza‘a recognised a man of Hudhayl who had once killed one of their champions in his sleep. They surrounded him beside a wall in Makkah, and one of them ran him through. The victim was an idolater and the killers were allies of the Prophet ﷺ. He stood up to address the people.
+  Ibn Ishaq relates that on the day after the Conquest, men of Khuza‘a recognised a man of Hudhayl who had once killed a champion of their side in his sleep. They surrounded him beside a wall in Makkah, and one of them ran him through. The victim was an idolater and the killers were allies of the Prophet ﷺ. He stood up to address the people.
 
   Abu Shurayh of Khuza‘a said that his ears heard the sermon, his heart kept it and his eyes saw it spoken. It was God who had made Makkah sacred, the Prophet ﷺ said, and not people. No one who believes in God and the Last Day may shed blood in it or cut down a tree. If anyone should argue that God’s Messenger had fought there, the answer was that God had permitted it to him and not to them, and only for one hour of a day. Its sanctity was now what it had been before. He ordered Khuza‘a to stop killing, and paid the dead man’s blood money himself.
 
@@ -19,7 +19,7 @@ body_en: |
 
   Decades later, Abu Shurayh repeated the sermon to a governor who was sending troops against Makkah, because those present had been told to pass it on.
 body_ar: |
-  في الغد من يوم الفتح عرف رجال من خزاعة رجلًا من هذيل كان قد قتل أحد شجعانهم وهو نائم، فأحاطوا به عند جدار من جدران مكة، وطعنه أحدهم فقتله. وكان القتيل مشركًا والقاتلون حلفاء النبي ﷺ، فقام في الناس خطيبًا.
+  يروي ابن إسحاق أن رجالًا من خزاعة عرفوا في الغد من يوم الفتح رجلًا من هذيل كان قد قتل بطلًا من أصحابهم وهو نائم، فأحاطوا به عند جدار من جدران مكة، وطعنه أحدهم فقتله. وكان القتيل مشركًا والقاتلون حلفاء النبي ﷺ، فقام في الناس خطيبًا.
 
   قال أبو شريح الخزاعي رضي الله عنه إن أذنيه سمعتا الخطبة، ووعاها قلبه، وأبصرت عيناه قائلها. أخبر النبي ﷺ أن مكة حرّمها الله ولم يحرّمها الناس، فلا يحل لمن يؤمن بالله واليوم الآخر أن يسفك بها دمًا أو يقطع بها شجرًا. فإن احتجّ أحد بقتال رسول الله ﷺ فيها فجوابه أن الله أذن لرسوله ولم يأذن لهم، وإنما أذن له ساعة من نهار، ثم عادت حرمتها كما كانت. وأمر خزاعة أن يكفّوا عن القتل، ودفع هو دية القتيل.
 

@@ -12,7 +12,7 @@ aliases: [Taif, Thaqif, Abu Bakra, غزوة الطائف, ثقيف, أبو بك�
 body_en: |
   Thaqif fell back on Ta’if, where they had repaired their fortress and stored a year’s provisions, and shut the gates. The Prophet ﷺ followed by way of Nakhla and Qarn. His first camp lay within bowshot of the wall, and the arrows came down like a swarm of locusts. After men had been killed he moved to the place where the town’s mosque was later built.
 
-  The biographers say that he set up a catapult. A party crept up to the wall under a wheeled shelter to breach it, but the defenders dropped red-hot iron on them and shot them as they ran out. He ordered the vineyards cut, then stopped when Thaqif begged him to leave them for the sake of God and kinship. A crier announced that any slave who came out would be free, and twenty-three did so, among them Abu Bakra.
+  The biographers say that he set up a catapult. A party crept up to the wall under a movable shelter to breach it, but the defenders dropped red-hot iron on them and shot them as they ran out. He ordered the vineyards cut, then stopped when Thaqif begged him to leave them for the sake of God and kinship. A crier announced that any slave who came out would be free, and twenty-three did so, among them Abu Bakra.
 
   The town held. Ibn Umar said that when the Prophet ﷺ announced that they would go home, the men protested at leaving it untaken. “Then go out and fight in the morning,” he said. They did, and came back wounded. When he said again that they would leave the next day, they were delighted, and he laughed.
 
@@ -26,9 +26,9 @@ body_ar: |
 
   وسأله رجل عند الرحيل أن يدعو على ثقيف، فقال فيما يرويه ابن إسحاق: «اللهم اهدِ ثقيفًا وائتِ بهم». ويُذكر أن مسجد ابن عباس في وسط الطائف قائم في موضع المعسكر.
 caveat_en: >-
-  The siege is variously said to have lasted seventeen, eighteen, over twenty or forty days. The details of the fighting and the closing prayer come from the biographers, without complete chains of narrators.
+  The siege is variously said to have lasted seventeen, eighteen, over twenty or forty days. Twenty-three is al-Bukhari’s figure for those who came out; Ibn Sa‘d says fewer than twenty. The details of the fighting and the closing prayer come from the biographers, without complete chains of narrators. Al-Tirmidhi has a shorter form of the prayer, whose strength is disputed.
 caveat_ar: >-
-  قيل في مدة الحصار سبعة عشر يومًا، وثمانية عشر، وبضعة وعشرون، وأربعون. وتفاصيل القتال والدعاء الأخير من رواية أصحاب السير بأسانيد غير متصلة.
+  قيل في مدة الحصار سبعة عشر يومًا، وثمانية عشر، وبضعة وعشرون، وأربعون. والذين خرجوا ثلاثة وعشرون عند البخاري، وبضعة عشر عند ابن سعد. وتفاصيل القتال والدعاء الأخير من رواية أصحاب السير بأسانيد غير متصلة، وعند الترمذي لفظ أقصر للدعاء اختُلف في ثبوته.
 sources:
   - collection: bukhari
     reference: '4325'
@@ -51,3 +51,10 @@ sources:
   - collection: ibn_sad
     reference: '2/121'
     search_phrase: على أهل الطائف أربعين يوما
+  - collection: muslim
+    reference: '1059'
+    search_phrase: فحاصرناهم أربعين ليلة
+  - collection: tirmidhi
+    reference: '3942'
+    search_phrase: اللهم اهد ثقيفا
+    grade: daif

@@ -19,7 +19,7 @@ body_en: |
 
   Quraysh, frightened by what they had done, sent Abu Sufyan to confirm the treaty and lengthen its term. Ibn Ishaq follows him from door to door. His own daughter Umm Habiba, the wife of the Prophet ﷺ, folded away her husband’s bedding before he could sit on it. The Prophet ﷺ gave him no answer. Abu Bakr and Umar refused to speak for him, and Ali and Fatima said that they could do nothing.
 
-  At last, on a suggestion that Ali himself doubted would help, he stood in the mosque, announced that he granted protection between the two sides, and rode home. Quraysh asked whether Muhammad ﷺ had approved it, and he had to say no. In Madinah, the order was given to prepare for a march.
+  At last, on a suggestion that Ali himself doubted would help, he stood in the mosque, announced that he granted protection between the two sides, and rode home. Quraysh asked whether Muhammad ﷺ had approved it, and he had to say no. In Madinah, the Prophet ﷺ gave the order to prepare for a march.
 body_ar: |
   أتاح صلح الحديبية لكل قبيلة أن تدخل في عهد من شاءت من الفريقين، فدخلت خزاعة في عهد النبي ﷺ، ودخلت بنو بكر في عهد قريش، وبين القبيلتين ثارات قديمة. وبعد اثنين وعشرين شهرًا من الصلح أغار رجال من بني بكر ليلًا على خزاعة عند الوتير، وهو ماء لهم بأسفل مكة. وأمدّتهم قريش بالسلاح، وقاتل بعضها معهم مستخفيًا بالظلام، حتى ألجؤوا خزاعة إلى الحرم ولم يكفّوا عنهم فيه. ويذكر ابن سعد أن القتلى عشرون.
 
@@ -27,7 +27,7 @@ body_ar: |
 
   وخافت قريش عاقبة فعلها، فبعثت أبا سفيان ليؤكد العقد ويزيد في المدة. ويروي ابن إسحاق أنه دخل على ابنته أم حبيبة رضي الله عنها، زوج النبي ﷺ، فطوت الفراش قبل أن يجلس عليه. وكلّم النبي ﷺ فلم يردّ عليه شيئًا، وأبى أبو بكر وعمر أن يشفعا له، وأخبره علي وفاطمة أنهما لا يملكان له شيئًا، رضي الله عنهم.
 
-  وأخيرًا عمل برأي أشار به علي وهو لا يظنه ينفعه، فقام في المسجد وأعلن أنه قد أجار بين الناس، ثم انصرف. فسألته قريش: هل أجاز محمد ذلك؟ فقال: لا. وفي المدينة صدر الأمر بالتجهز للمسير.
+  وأخيرًا عمل برأي أشار به علي وهو لا يظنه ينفعه، فقام في المسجد وأعلن أنه قد أجار بين الناس، ثم انصرف. فسألته قريش أأجاز محمد ﷺ ذلك، فقال: لا. وأمر النبي ﷺ في المدينة بالتجهز للمسير.
 caveat_en: >-
   The details come from the early biographers. They describe al-Watir only as a watering place below Makkah, so the pin marks the city.
 caveat_ar: >-

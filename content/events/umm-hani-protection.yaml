@@ -14,13 +14,13 @@ body_en: |
 
   He was washing, from a bowl that still had traces of dough in it, while his daughter Fatima screened him with a cloth. She greeted him, and he asked who it was. “Welcome, Umm Hani,” he said when she gave her name. He finished washing, wrapped himself in a single garment and prayed eight units of prayer. It was mid-morning.
 
-  Then she put her case: her own mother’s son meant to kill a man to whom she had given protection. “We protect whomever you have protected, Umm Hani,” he answered. Ibn Hisham names the two who owed their lives to her as al-Harith ibn Hisham and Zuhayr ibn Abi Umayya.
+  Then she put her case: her own mother’s son meant to kill a man to whom she had given protection. “We protect whomever you have protected, Umm Hani,” he answered. Ibn Hisham names the two whom she protected as al-Harith ibn Hisham and Zuhayr ibn Abi Umayya.
 body_ar: |
   لما نزل النبي ﷺ بأعلى مكة فرّ رجلان من بني مخزوم إلى بيت ابنة عمه أم هانئ بنت أبي طالب رضي الله عنها، وكانا من أقارب زوجها هبيرة. فدخل عليها أخوها علي رضي الله عنه وأقسم ليقتلنّهما، فأغلقت عليهما الباب ومضت إلى النبي ﷺ.
 
   فوجدته يغتسل من إناء ما زال فيه أثر العجين، وابنته فاطمة رضي الله عنها تستره بثوب. فسلّمت، فسأل من هذه، فلما سمّت نفسها قال: «مرحبًا بأم هانئ». ولما فرغ من غسله التحف بثوب واحد وصلى ثماني ركعات، وكان ذلك وقت الضحى.
 
-  ثم عرضت عليه شكواها: أن ابن أمها يريد قتل رجل قد أجارته. فقال: «قد أجرنا من أجرتِ يا أم هانئ». ويذكر ابن هشام أن الرجلين اللذين نجَوَا بجوارها هما الحارث بن هشام وزهير بن أبي أمية.
+  ثم عرضت عليه شكواها: أن ابن أمها يريد قتل رجل قد أجارته. فقال: «قد أجرنا من أجرتِ يا أم هانئ». ويذكر ابن هشام أن الرجلين اللذين أجارتهما هما الحارث بن هشام وزهير بن أبي أمية.
 caveat_en: >-
   Another sound report places the washing and the prayer in Umm Hani’s own house. Al-Bukhari’s version speaks of one man, and Ibn Ishaq’s of two.
 caveat_ar: >-

@@ -14,13 +14,13 @@ body_en: |
 
   He left Makkah in the charge of Attab ibn Asid, on an allowance, Ibn Hisham was told, of one dirham a day. Mu‘adh ibn Jabal stayed with him to teach the people their religion and the Quran. That year Attab led the Muslims in the Hajj, while the other Arabs still performed it in their old way.
 
-  Al-Azraqi knew two mosques at al-Ji‘rana. He records that the farther one, across the valley, marked where the Prophet ﷺ had prayed, and that the nearer was built by a man of Quraysh. The village lies outside the sacred territory, north-east of Makkah, and people still set out for Umra from its mosque.
+  Al-Azraqi quotes the early scholar Mujahid on two mosques at al-Ji‘rana. He said that the farther one, across the valley, marked where the Prophet ﷺ had prayed, and that the nearer was built by a man of Quraysh. The village lies outside the sacred territory, north-east of Makkah, and people still set out for Umra from its mosque.
 body_ar: |
   لما فرغ النبي ﷺ من قسمة الغنائم أحرم من الجعرانة بعمرة لم يشهدها إلا قليل. قال محرّش الكعبي رضي الله عنه إنه خرج ليلًا، ودخل مكة ليلًا، فقضى عمرته ورجع من ليلته، فأصبح في الجعرانة كأنه بات فيها. فلما زالت الشمس سار في بطن سرف حتى بلغ طريق المدينة. قال محرّش: فمن أجل ذلك خفيت عمرته على الناس. وقد عدّها أنس رضي الله عنه في عُمَره الأربع.
 
   واستخلف على مكة عتّاب بن أسيد، وجعل له، فيما بلغ ابنَ هشام، درهمًا كل يوم، وترك معه معاذ بن جبل يفقّه الناس في الدين ويعلّمهم القرآن، رضي الله عنهما. وحجّ عتّاب بالمسلمين تلك السنة، وحجّ سائر العرب على ما كانوا عليه.
 
-  وعرف الأزرقي في الجعرانة مسجدين، فنقل أن الأقصى منهما، وراء الوادي، هو مصلى النبي ﷺ، وأن الأدنى بناه رجل من قريش. وتقع البلدة خارج حدود الحرم شمال شرق مكة، وما زال الناس يحرمون بالعمرة من مسجدها.
+  وينقل الأزرقي عن التابعي مجاهد خبر مسجدين في الجعرانة: أن الأقصى منهما، وراء الوادي، هو مصلى النبي ﷺ، وأن الأدنى بناه رجل من قريش. وتقع البلدة خارج حدود الحرم شمال شرق مكة، وما زال الناس يحرمون بالعمرة من مسجدها.
 sources:
   - collection: tirmidhi
     reference: '935'

@@ -10,13 +10,13 @@ greg_text_en: c. 615 CE
 greg_text_ar: نحو 615 م
 aliases: [Abu Bakr al-Siddiq, Uqba ibn Abi Muayt, أبو بكر الصديق, عقبة بن أبي معيط]
 body_en: |
-  Urwa ibn al-Zubayr once asked Abdullah ibn Amr what was the worst thing he had seen the idolaters do to the Prophet ﷺ. The answer took him to the Hijr, the enclosure beside the Kaaba where the leading men of Quraysh used to sit.
+  Urwa ibn al-Zubayr once asked Abdullah ibn Amr what was the worst thing he had seen the idolaters do to the Prophet ﷺ. The answer took him to the Hijr, the enclosure beside the Kaaba where the leading men of Quraysh had gathered one day.
 
-  In Ibn Ishaq’s telling they had been complaining there that Muhammad ﷺ had called them fools, faulted their religion and divided their people, when he arrived and began to circle the Kaaba. They jeered each time he passed. On the third round he stopped and warned them so sternly of a violent end that they sat motionless, and the harshest of them tried to soothe him. Next day, ashamed of having backed down, they sprang up together and surrounded him. Was he the one who said these things about their gods? “Yes,” he answered, “I am the one who says that.”
+  In Ibn Ishaq’s telling they had been complaining there that Muhammad ﷺ had called them fools, faulted their religion and divided their people, when he arrived and began to circle the Kaaba. They jeered each time he passed. On the third round he stopped and warned them so sternly of a violent end that they sat motionless, and the harshest of them tried to soothe him. Next day, after reproaching one another for letting him go, they sprang up together and surrounded him. Was he the one who said these things about their gods? “Yes,” he answered, “I am the one who says that.”
 
   Al-Bukhari’s version names the attacker. As the Prophet ﷺ prayed in the Hijr, Uqba ibn Abi Mu‘ayt twisted a garment round his neck and choked him hard. Abu Bakr seized Uqba by the shoulder and pushed him away, asking whether they would kill a man for saying that his Lord was God. They are the words that the Quran gives to a believer at Pharaoh’s court. Ibn Ishaq adds that Abu Bakr was weeping as he spoke, and went home that day with his head hurt from being dragged by the beard.
 body_ar: |
-  سأل عروة بن الزبير عبدَ الله بن عمرو رضي الله عنهما عن أشد ما رأى المشركين صنعوا بالنبي ﷺ، فحدّثه بما جرى في الحِجر بجوار الكعبة، حيث كان يجلس أشراف قريش.
+  سأل عروة بن الزبير عبدَ الله بن عمرو رضي الله عنهما عن أشد ما رأى المشركين صنعوا بالنبي ﷺ، فحدّثه بما جرى في الحِجر بجوار الكعبة، وقد اجتمع فيه أشراف قريش يومًا.
 
   ففي رواية ابن إسحاق أنهم كانوا يشكون هناك أن محمدًا ﷺ سفّه أحلامهم وعاب دينهم وفرّق جماعتهم، فأقبل يطوف بالبيت، فجعلوا يغمزونه بالقول كلما مر بهم. فوقف في الثالثة وتوعدهم بالهلاك وعيدًا سكنوا له، حتى جعل أشدهم عليه يلاطفه. فلما كان الغد تلاوموا على تركه، ووثبوا إليه وثبة رجل واحد وأحاطوا به يسألونه: أهو الذي يقول في آلهتهم ما يقول؟ فقال: «نعم، أنا الذي أقول ذلك».
 

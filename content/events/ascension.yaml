@@ -20,11 +20,11 @@ body_en: |
 
   On the way down Musa asked what he had been commanded. He had tried people before, he said, and had struggled hard with the Children of Israel; the Prophet’s ﷺ followers would never manage fifty. He should go back and ask for less. The Prophet ﷺ went back and forth between Musa and his Lord until the fifty had become five. Musa urged him to return once more. “I have asked my Lord until I am ashamed,” he answered. “I am content, and I submit.”
 
-  The five, he was told, would each count as ten, and so would still be fifty. Ibn Mas‘ud said that he was given three things that night: the five daily prayers, the closing verses of Surah al-Baqara, and forgiveness of grave sins for those of his community who set nothing beside God.
+  The five, he was told, would each count as ten, and so would still be fifty. Ibn Mas‘ud said that the Prophet ﷺ was given three things that night: the five daily prayers, the closing verses of Surah al-Baqara, and forgiveness of grave sins for those of his community who set nothing beside God.
 body_ar: |
   حدّث النبي ﷺ أن جبريل عليه السلام عرج به من بيت المقدس إلى السماء الدنيا فاستفتح، فسُئل من هو، ومن معه، وهل أُرسل إليه. وتكرر السؤال عند كل سماء من السبع، وفي كل واحدة نبي يرحب به.
 
-  فلقي في الأولى آدم، فحيّاه بالابن الصالح، وفي الثانية ابنَي الخالة يحيى وعيسى، وفي الثالثة يوسف، وفي الرابعة إدريس، وفي الخامسة هارون، وفي السادسة موسى، وفي السابعة إبراهيم، عليهم السلام. وكان إبراهيم مسندًا ظهره إلى البيت المعمور، الذي يدخله كل يوم سبعون ألف ملك لا يعودون إليه.
+  فلقي في الأولى آدم، فرحّب به ودعاه بالابن الصالح، وفي الثانية ابنَي الخالة يحيى وعيسى، وفي الثالثة يوسف، وفي الرابعة إدريس، وفي الخامسة هارون، وفي السادسة موسى، وفي السابعة إبراهيم، عليهم السلام. وكان إبراهيم مسندًا ظهره إلى البيت المعمور، الذي يدخله كل يوم سبعون ألف ملك لا يعودون إليه.
 
   وفي حديث أبي ذر رضي الله عنه أنه رأى آدم قاعدًا بين جمعين عظيمين، هما أرواح بنيه، فإذا نظر عن يمينه إلى أهل الجنة ضحك، وإذا نظر عن شماله إلى أهل النار بكى.
 
@@ -54,11 +54,11 @@ verses:
   - surah: 53
     ayah: 14
     relation: related
-    meaning_en: By the Lote Tree of the Utmost Boundary,
+    meaning_en: Beside the lote tree that marks the final limit,
   - surah: 53
     ayah: 15
     relation: related
-    meaning_en: near which is the Garden of Refuge,
+    meaning_en: close to the Garden where the blessed find their home,
   - surah: 53
     ayah: 16
     relation: related
@@ -70,4 +70,4 @@ verses:
   - surah: 53
     ayah: 18
     relation: related
-    meaning_en: He saw some of the greatest signs of his Lord.
+    meaning_en: What he saw was truly among his Lord’s mightiest signs.

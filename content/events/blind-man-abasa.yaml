@@ -52,11 +52,11 @@ verses:
   - surah: 80
     ayah: 1
     relation: revealed
-    meaning_en: He frowned and turned away
+    meaning_en: He gave a frown and turned aside
   - surah: 80
     ayah: 2
     relation: revealed
-    meaning_en: because the blind man came to him.
+    meaning_en: when the blind man approached him.
   - surah: 80
     ayah: 3
     relation: revealed
@@ -64,4 +64,4 @@ verses:
   - surah: 80
     ayah: 4
     relation: revealed
-    meaning_en: or take heed, and the reminder might do him good.
+    meaning_en: or be reminded, and be the better for it.

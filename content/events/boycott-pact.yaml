@@ -10,15 +10,15 @@ greg_text_en: c. 616 CE
 greg_text_ar: نحو 616 م
 aliases: [Boycott of Banu Hashim, Sahifa, Khayf Bani Kinana, Muhassab, مقاطعة بني هاشم, خيف بني كنانة]
 body_en: |
-  Nothing that Quraysh had tried was working. The refugees were safe with the Negus, Hamza and Umar stood beside the Prophet ﷺ, and Islam was spreading through the clans. They decided to put the pressure on the kinsmen who protected him, Banu Hashim and Banu al-Muttalib, believers and unbelievers alike.
+  Nothing that Quraysh had tried was working. The refugees were safe with the Negus, Hamza and Umar stood beside the Prophet ﷺ, and Islam was spreading through the clans. They decided to put the pressure on the kinsmen who protected him, Banu Hashim and Banu al-Muttalib.
 
   Quraysh and the tribe of Kinana swore not to marry into the two clans or give them women in marriage, and neither to sell to them nor buy from them, until they handed the Prophet ﷺ over. Ibn Ishaq relates that the terms were written on a sheet, which was hung inside the Kaaba to make them the more binding. He names the scribe as Mansur ibn Ikrima. Ibn Sa‘d dates the start of the blockade to the first night of Muharram in the seventh year of the mission.
 
   The oath was taken at Khayf Bani Kinana, also called al-Muhassab, a stretch of the valley between Makkah and Mina. The Prophet ﷺ did not forget the place. Many years later, at Mina during his pilgrimage, he told his Companions, “Tomorrow we shall camp at Khayf Bani Kinana, where they swore to one another on unbelief.” The area is now part of the city.
 
-  The bond between the two boycotted clans lasted. When the Prophet ﷺ later divided the share of the spoils set aside for his relatives, he included Banu al-Muttalib with Banu Hashim, and left out two other clans that were just as closely related. Asked why, he said, “Banu al-Muttalib and Banu Hashim are one and the same.”
+  The bond between the two boycotted clans lasted. When the Prophet ﷺ later divided the share of the spoils set aside for his relatives, he included Banu al-Muttalib with Banu Hashim, and left out Banu Abd Shams and Banu Nawfal, who were just as closely related. Asked why, he said, “Banu al-Muttalib and Banu Hashim are one and the same.”
 body_ar: |
-  لم يُجدِ قريشًا شيء مما صنعت: فقد أمن المهاجرون عند النجاشي، وصار حمزة وعمر رضي الله عنهما مع النبي ﷺ، وأخذ الإسلام يفشو في القبائل. فعزمت على أن تضغط على عشيرته التي تحميه، بني هاشم وبني المطلب، مؤمنهم وكافرهم.
+  لم يُجدِ قريشًا شيء مما صنعت: فقد أمن المهاجرون عند النجاشي، وصار حمزة وعمر رضي الله عنهما مع النبي ﷺ، وأخذ الإسلام يفشو في القبائل. فعزمت على أن تضغط على عشيرته التي تحميه، بني هاشم وبني المطلب.
 
   فتحالفت قريش وكنانة على ألا يتزوجوا منهم ولا يزوجوهم، ولا يبيعوهم ولا يشتروا منهم، حتى يسلموا إليهم النبي ﷺ. ويروي ابن إسحاق أنهم كتبوا ذلك في صحيفة علّقوها في جوف الكعبة توكيدًا على أنفسهم، وأن كاتبها منصور بن عكرمة. ويؤرخ ابن سعد بدء الحصار بليلة هلال المحرم سنة سبع من البعثة.
 

@@ -62,3 +62,8 @@ sources:
   - collection: ibn_hisham
     reference: '1/476'
     search_phrase: فكتبتها بيدي في صحيفة
+verses:
+  - surah: 39
+    ayah: 53
+    relation: revealed
+    meaning_en: Say, “My servants who have gone too far, to your own harm, do not give up hope of God’s mercy. God forgives every sin. He is the forgiving, the merciful.”

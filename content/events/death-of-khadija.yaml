@@ -12,9 +12,9 @@ aliases: [Khadijah, Year of Sorrow, Year of Grief, Am al-Huzn, عام الحزن
 body_en: |
   Khadija died in the same year as Abu Talib, three years before the Hijra. Ibn Sa‘d puts a month and five days between the two deaths and gives her age as sixty-five. She died, al-Azraqi says, in the house where she had lived with the Prophet ﷺ and borne her children. Ibn Ishaq calls her his true helper in Islam, the one to whom he brought his troubles. He had taken no other wife while she lived. Under the double blow he kept to his house and seldom went out.
 
-  Abu Hurayra relates that Jibril had once told the Prophet ﷺ that Khadija was on her way to him with a dish of food. He was to greet her from her Lord and from Jibril, and give her the news of a house in Paradise, made of hollowed pearl, with no noise in it and no weariness.
+  Abu Hurayra relates that Jibril had once told the Prophet ﷺ that Khadija was on her way to him with a dish of food. He was to greet her from her Lord and from Jibril, and give her the news of a house in Paradise made of qasab, which is explained as hollowed pearl, with no noise in it and no weariness.
 
-  He never stopped speaking of her. Aisha said that she was more jealous of Khadija than of any of his living wives. When he slaughtered a sheep he would send portions to Khadija’s friends, and once, when Aisha protested, he answered, “I was granted love for her.”
+  He went on speaking of her often. Aisha said that she was more jealous of Khadija than of any of his living wives. When he slaughtered a sheep he would send portions to Khadija’s friends, and once, when Aisha protested, he answered, “I was granted love for her.”
 
   Tradition places her grave in al-Mu‘alla cemetery, at the foot of al-Hajun.
 body_ar: |

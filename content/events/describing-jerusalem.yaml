@@ -10,15 +10,15 @@ greg_text_en: c. 621 CE
 greg_text_ar: نحو 621 م
 aliases: [Al-Siddiq, As-Siddeeq, Abu Bakr, Bayt al-Maqdis, Isra, الصديق, صبيحة الإسراء]
 body_en: |
-  In the morning the Prophet ﷺ told Quraysh where he had been. Most of them thought the claim absurd. A caravan took a month to reach Syria and a month to return, and he was saying that he had gone and come back in a night. Ibn Ishaq reports that even some who had accepted Islam gave it up.
+  In the morning the Prophet ﷺ told Quraysh where he had been. Most of them thought the claim absurd. A caravan took a month to reach Syria and a month to return, and he was saying that he had gone and come back in a night. Ibn Ishaq reports that many who had accepted Islam gave it up.
 
   They put him to the test in the Hijr, with questions about Jerusalem. They asked about details that he had not fixed in his memory, and he said later that he had never felt such distress. Then God raised the place before his eyes. He stood looking at it and describing its features, and there was nothing they asked that he did not answer.
 
   A weaker report, from his cousin Umm Hani, says that he offered evidence from the road as well. He had passed a caravan that was even then coming down the pass of al-Tan‘im, led by a grey camel carrying two sacks, one of them black. People raced to the pass, the report says, and the first thing that met them was that camel.
 
-  People had meanwhile hurried to Abu Bakr, Ibn Ishaq relates, to see what he would make of his friend now. At first he thought that they were lying. Assured that they were not, he said, “If he said it, he has told the truth.” He already believed that news came to the Prophet ﷺ from heaven in an hour of the night or day, and that was a greater distance. According to this report, it was on that day that the Prophet ﷺ named him al-Siddiq, the one who affirms the truth.
+  People had meanwhile hurried to Abu Bakr, Ibn Ishaq relates, to see what he would make of his friend now. At first he thought that they were lying. Assured that they were not, he said, “If he said it, he has told the truth.” He already believed that news came to the Prophet ﷺ from heaven in an hour of the night or day, and that went further than the thing that astonished them. According to this report, it was on that day that the Prophet ﷺ named him al-Siddiq, the one who affirms the truth.
 body_ar: |
-  لما أصبح النبي ﷺ أخبر قريشًا بمسراه، فاستنكره أكثرهم، وقالوا إن العير تسير شهرًا إلى الشام وشهرًا في رجوعها، أفيذهب هو ويرجع في ليلة واحدة؟ ويروي ابن إسحاق أن ناسًا ممن كانوا أسلموا ارتدوا يومئذ.
+  لما أصبح النبي ﷺ أخبر قريشًا بمسراه، فاستنكره أكثرهم، وقالوا إن العير تسير شهرًا إلى الشام وشهرًا في رجوعها، أفيذهب هو ويرجع في ليلة واحدة؟ ويروي ابن إسحاق أن كثيرًا ممن كانوا أسلموا ارتدوا يومئذ.
 
   وامتحنوه في الحِجر بأسئلة عن بيت المقدس، فسألوه عن أشياء لم يكن قد أثبتها. قال ﷺ: «فكُربت كربة ما كُربت مثله قط». فرفعه الله له ينظر إليه، فقام يخبرهم عن علاماته، لا يسألونه عن شيء إلا أنبأهم به.
 

@@ -27,6 +27,12 @@ caveat_ar: >-
   يربط ابن إسحاق هذه الشروط بتلك الليلة. وروى البخاري نحوها عن عبادة، غير أن الحافظ ابن حجر يرى أنها لبيعة أخرى وقعت بعد سنين.
 sources:
   - collection: ibn_hisham
+    reference: '1/429'
+    search_phrase: ستة نفر من الخزرج
+  - collection: ibn_hisham
+    reference: '1/430'
+    search_phrase: جابر بن عبد الله ابن رئاب
+  - collection: ibn_hisham
     reference: '1/431'
     search_phrase: من الأنصار اثنا عشر رجلا
   - collection: ibn_hisham

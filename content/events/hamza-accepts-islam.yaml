@@ -14,7 +14,7 @@ body_en: |
 
   Soon afterwards the Prophet’s ﷺ uncle Hamza came by, back from the hunt with his bow slung over his shoulder. He was the most formidable young man in Quraysh. His habit on such days was to circle the Kaaba before going home, stopping to greet and talk with each group that he passed. This time the woman stopped him and told him what his nephew had just endured.
 
-  Hamza greeted nobody. He strode into the mosque, stood over Abu Jahl and brought the bow down on his head, opening an ugly wound. “Do you insult him,” he said, “when I follow his religion and say what he says? Hit me back if you can.” Men of Abu Jahl’s clan, Makhzum, rose to help him, but he told them to leave Hamza alone, admitting that he had abused his nephew vilely.
+  Hamza stopped for nobody. He strode into the mosque, stood over Abu Jahl and brought the bow down on his head, opening an ugly wound. “Do you insult him,” he said, “when I follow his religion and say what he says? Hit me back if you can.” Men of Abu Jahl’s clan, Makhzum, rose to help him, but he told them to leave Hamza alone, admitting that he had abused his nephew vilely.
 
   Hamza held to what he had declared in anger. Quraysh saw that the Prophet ﷺ now had a defender who would fight for him, and gave up some of their attacks.
 body_ar: |

@@ -26,10 +26,13 @@ body_ar: |
 
   وأغروا به عبيدهم وسفهاءهم، فتبعوه يسبّونه ويرمونه بالحجارة حتى دميت قدماه، وزيد يقيه بنفسه حتى أصابته في رأسه جراح. وانصرف ﷺ عن الطائف محزونًا، لم يستجب له فيها رجل ولا امرأة.
 caveat_en: >-
-  The details come from the early biographers, whose chains of narrators are incomplete. Ibn Ishaq says that he went alone, and Ibn Sa‘d that Zayd was with him. Al-Bukhari records his rejection by a son of Abd Yalil without naming the town.
+  The details come from the early biographers, whose chains of narrators are incomplete. Ibn Ishaq says that he went alone, and Ibn Sa‘d that Zayd was with him. The month is uncertain, since another of Ibn Sa‘d’s reports would put it before Khadija’s death. Al-Bukhari records his rejection by a son of Abd Yalil without naming the town.
 caveat_ar: >-
-  التفاصيل من كتب السيرة المبكرة، وأسانيدها غير متصلة. ويذكر ابن إسحاق أنه خرج وحده، ويذكر ابن سعد أن زيدًا كان معه. وروى البخاري ردّ ابن عبد ياليل له دون أن يسمّي البلدة.
+  التفاصيل من كتب السيرة المبكرة، وأسانيدها غير متصلة. ويذكر ابن إسحاق أنه خرج وحده، ويذكر ابن سعد أن زيدًا كان معه. والشهر غير مقطوع به، إذ تقتضي رواية أخرى عند ابن سعد أن يكون قبل وفاة خديجة. وروى البخاري ردّ ابن عبد ياليل له دون أن يسمّي البلدة.
 sources:
+  - collection: ibn_sad
+    reference: '1/100'
+    search_phrase: وتوفيت خديجة بعده بشهر
   - collection: ibn_hisham
     reference: '1/419'
     search_phrase: يلتمس النصرة من ثقيف

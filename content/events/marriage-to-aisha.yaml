@@ -5,8 +5,8 @@ site: makkah
 location_certainty: unknown
 title_en: Marriage to Aisha
 title_ar: الزواج من عائشة
-hijri_text_en: Shawwal, c. 2 BH
-hijri_text_ar: شوال، نحو 2 قبل الهجرة
+hijri_text_en: c. 3 BH
+hijri_text_ar: نحو 3 قبل الهجرة
 greg_text_en: c. 620 CE
 greg_text_ar: نحو 620 م
 aliases: [Ayesha, Aishah, Aisha bint Abi Bakr, Mothers of the Believers, عائشة بنت أبي بكر, أمهات المؤمنين]
@@ -27,9 +27,9 @@ body_ar: |
 
   وصارت من أعلم الناس بسيرته وسنته، وعنها يُروى كثير من أحداث هذه السيرة. قال أبو موسى الأشعري رضي الله عنه إن الصحابة ما أشكل عليهم حديث قط فسألوها إلا وجدوا عندها منه علمًا.
 caveat_en: >-
-  The contract is dated between three years and one year before the Hijra. Ibn Hisham gives her ages as seven, and nine or ten. Some modern writers argue from indirect evidence that she was older; hadith scholars generally hold to her own account.
+  The contract is dated between three years and one year before the Hijra. Ibn Hisham gives her ages as seven, and nine or ten, and one version in Muslim also has seven. Some modern writers argue from indirect evidence that she was older; hadith scholars generally hold to her own account.
 caveat_ar: >-
-  يؤرَّخ العقد بما بين ثلاث سنين وسنة قبل الهجرة. ويذكر ابن هشام أنها كانت بنت سبع عند العقد، وبنت تسع أو عشر عند انتقالها. ويرى بعض المعاصرين، بقرائن غير مباشرة، أنها كانت أكبر من ذلك، وعامة أهل الحديث على ما روته هي.
+  يؤرَّخ العقد بما بين ثلاث سنين وسنة قبل الهجرة. ويذكر ابن هشام أنها كانت بنت سبع عند العقد، وبنت تسع أو عشر عند انتقالها، وفي رواية لمسلم أيضًا أنها كانت بنت سبع. ويرى بعض المعاصرين، بقرائن غير مباشرة، أنها كانت أكبر من ذلك، وعامة أهل الحديث على ما روته هي.
 sources:
   - collection: bukhari
     reference: '3905'

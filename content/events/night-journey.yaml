@@ -26,7 +26,7 @@ body_ar: |
 
   ثم أُتي بالبراق، وهو دابة بيضاء فوق الحمار ودون البغل، يضع حافره عند منتهى بصره. فركبه حتى أتى بيت المقدس، وربطه بالحلقة التي يربط بها الأنبياء، ودخل المسجد فصلى فيه ركعتين.
 
-  وأخبر ﷺ أنه رأى نفسه في جماعة من الأنبياء عليهم السلام: رأى موسى قائمًا يصلي، وعيسى وأقرب الناس به شبهًا عروة بن مسعود الثقفي، وإبراهيم وأشبه الناس به هو نفسه. قال: «فحانت الصلاة فأممتهم». وتجعل روايات ابن إسحاق هذا الاجتماع في بيت المقدس.
+  وأخبر ﷺ أنه رأى نفسه في جماعة من الأنبياء عليهم السلام: رأى موسى قائمًا يصلي، وعيسى وأقرب الناس به شبهًا عروة بن مسعود الثقفي، وإبراهيم وأشبه الناس به النبي ﷺ نفسه. قال: «فحانت الصلاة فأممتهم». وتجعل روايات ابن إسحاق هذا الاجتماع في بيت المقدس.
 
   فلما خرج من المسجد جاءه جبريل بإناء من خمر وإناء من لبن، فاختار اللبن، فقال له جبريل: «اخترت الفطرة»، أي الخِلقة السوية التي خُلق الناس عليها. ومن هناك بدأ العروج.
 caveat_en: >-
@@ -59,4 +59,4 @@ verses:
   - surah: 17
     ayah: 1
     relation: related
-    meaning_en: Glory be to Him who carried His servant by night from the Sacred Mosque to the Farthest Mosque, whose surroundings We have blessed, to show him some of Our signs. He is the One who hears and sees all.
+    meaning_en: Far above all imperfection is He who took His servant on a journey one night, from the Sacred Mosque to the Farthest Mosque in the land that We have blessed around it, so that We might let him see some of Our signs. He is the One who hears and sees all.

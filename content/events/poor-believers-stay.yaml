@@ -13,7 +13,7 @@ aliases: [Surah al-Anam, Bilal, Suhayb, Sad ibn Abi Waqqas, سورة الأنع�
 body_en: |
   When the Prophet ﷺ sat in the mosque, the people who gathered round him were often those with no standing in Makkah: Khabbab, Ammar, Suhayb, the freedman Abu Fukayha and others like them. Ibn Ishaq says that Quraysh found this laughable. Were these the ones whom God had picked out for guidance? If there were any good in the message, they said, such people would not have reached it first.
 
-  Sa‘d ibn Abi Waqqas remembered the day when the contempt became a demand. Six of them were with the Prophet ﷺ: Sa‘d himself, Ibn Mas‘ud, Bilal, a man of Hudhayl and two others. The idolaters told him to send these men away, so that they would not grow bold with their betters. Sa‘d says only that there came into the Prophet’s ﷺ mind whatever God willed, and that he turned it over.
+  Sa‘d ibn Abi Waqqas remembered the day when the contempt became a demand. Six of them were with the Prophet ﷺ: Sa‘d himself, Ibn Mas‘ud, Bilal, a man of Hudhayl and two others. The idolaters told him to send these men away, so that they would not grow bold with them. Sa‘d says only that there came into the Prophet’s ﷺ mind whatever God willed, and that he turned it over.
 
   A verse of Surah al-An‘am settled the matter. It forbade him to drive off those who call on their Lord morning and evening, and said that to do so would be a wrong. The passage goes on to tell him how to receive them when they come: with a greeting of peace and the news of God’s mercy.
 body_ar: |
@@ -40,7 +40,7 @@ verses:
   - surah: 6
     ayah: 52
     relation: revealed
-    meaning_en: Do not drive away those who call on their Lord morning and evening, seeking His face. You do not answer for them in anything, nor do they answer for you. If you drove them away, you would be one of the wrongdoers.
+    meaning_en: Do not send off the people who pray to their Lord early and late in the day, longing for His face. None of their reckoning falls on you, and none of yours on them. To send them off would put you among the wrongdoers.
   - surah: 6
     ayah: 54
     relation: revealed

@@ -15,7 +15,7 @@ body_en: |
 
   One old man stayed upright. He scooped up a handful of pebbles or dust, lifted it to his forehead and said, “This is enough for me.” Ibn Mas‘ud, who later saw him killed still an unbeliever, is the source of the story, and one version names the man as Umayya ibn Khalaf.
 
-  Word of the scene crossed the sea, and by the time it reached the refugees in Abyssinia it had become a report that Makkah had accepted Islam. They set out for home, arriving, Ibn Sa‘d says, in Shawwal, only three months after they had left. Close to the city they learned that the news was false. Having come so far they went on, but none could enter except in secret or under someone’s protection, and their clans soon treated them more harshly than before.
+  Word of the scene crossed the sea, and by the time it reached the refugees in Abyssinia it had become a report that Makkah had accepted Islam. They set out for home, arriving, Ibn Sa‘d says, in Shawwal, only three months after they had left. Close to the city they learned that the news was false. Having come so far they went on, but none could enter except in secret or under someone’s protection, and their clans soon treated them harshly.
 
   Abu Salama was sheltered by Abu Talib, his mother’s brother. Uthman ibn Maz‘un had the protection of al-Walid ibn al-Mughira, but Ibn Ishaq relates that he could not bear to walk about in safety while his fellow believers suffered, and publicly gave it back. He was soon struck in the eye in a quarrel. When al-Walid remarked that he could have been spared that, he replied that his good eye was in need of what had befallen its sister in God’s cause.
 body_ar: |
@@ -23,13 +23,13 @@ body_ar: |
 
   وبقي شيخ واحد لم يسجد، بل أخذ كفًّا من حصى أو تراب فرفعه إلى جبهته وقال: «يكفيني هذا». قال ابن مسعود إنه رآه بعد ذلك قُتل كافرًا، وفي إحدى الروايات أنه أمية بن خلف.
 
-  وعبر خبر السجدة البحر، فما بلغ المهاجرين في الحبشة حتى صار أن أهل مكة قد أسلموا. فخرجوا راجعين، وقدموا فيما يذكر ابن سعد في شوال، بعد ثلاثة أشهر من خروجهم. فلما دنوا من مكة علموا أن الخبر باطل، فمضوا إليها، ولم يدخلها أحد منهم إلا مستخفيًا أو في جوار، ثم اشتدت عليهم عشائرهم أكثر من ذي قبل.
+  وعبر خبر السجدة البحر، فبلغ المهاجرين في الحبشة أن أهل مكة قد أسلموا. فخرجوا راجعين، وقدموا فيما يذكر ابن سعد في شوال، بعد ثلاثة أشهر من خروجهم. فلما دنوا من مكة علموا أن الخبر باطل، فمضوا إليها، ولم يدخلها أحد منهم إلا مستخفيًا أو في جوار، ثم اشتدت عليهم عشائرهم وآذتهم.
 
   ودخل أبو سلمة رضي الله عنه في جوار خاله أبي طالب. ودخل عثمان بن مظعون رضي الله عنه في جوار الوليد بن المغيرة، لكن ابن إسحاق يروي أنه لم يطق أن يغدو ويروح آمنًا وأهل دينه يلقون الأذى، فردّ عليه جواره علانية. ولم يلبث أن لطمه رجل في خصومة فأصاب عينه، فلما قال له الوليد إنه كان في غنى عن ذلك، أجابه: «بل والله إن عيني الصحيحة لفقيرة إلى مثل ما أصاب أختها في الله».
 caveat_en: >-
-  Some early books, Ibn Sa‘d’s among them, add that words praising the idols were slipped into the recitation (the story of the “cranes”, or “satanic verses”). It has no sound, unbroken chain of narrators, is absent from al-Bukhari’s reports and from Ibn Hisham, and is rejected by most Muslim scholars. The month comes from Ibn Sa‘d.
+  Some early books, Ibn Sa‘d’s among them, add that words praising the idols were slipped into the recitation (the story of the “cranes”, or “satanic verses”). It has no sound, unbroken chain of narrators, is absent from al-Bukhari’s reports and from Ibn Hisham, and is rejected by most Muslim scholars. The month, and the link between the prostration and the refugees’ return, come from Ibn Sa‘d.
 caveat_ar: >-
-  تزيد بعض الكتب المبكرة، ومنها طبقات ابن سعد، أن كلمات في مدح الأصنام أُلقيت في التلاوة، وهي «قصة الغرانيق». وليس لها إسناد صحيح متصل، ولا ذكر لها في روايات البخاري ولا عند ابن هشام، وقد ردّها أكثر علماء المسلمين. وتحديد الشهر عن ابن سعد.
+  تزيد بعض الكتب المبكرة، ومنها طبقات ابن سعد، أن كلمات في مدح الأصنام أُلقيت في التلاوة، وهي «قصة الغرانيق». وليس لها إسناد صحيح متصل، ولا ذكر لها في روايات البخاري ولا عند ابن هشام، وقد ردّها أكثر علماء المسلمين. وتحديد الشهر، وربط عودة المهاجرين بالسجدة، عن ابن سعد.
 sources:
   - collection: bukhari
     reference: '1067'
@@ -70,7 +70,7 @@ verses:
   - surah: 53
     ayah: 61
     relation: recited
-    meaning_en: while you amuse yourselves, paying no heed?
+    meaning_en: lost in your own distractions?
   - surah: 53
     ayah: 62
     relation: recited

@@ -37,12 +37,12 @@ verses:
   - surah: 109
     ayah: 2
     relation: revealed
-    meaning_en: I do not worship what you worship,
+    meaning_en: what you worship is not what I worship,
   - surah: 109
     ayah: 3
     relation: revealed
-    meaning_en: and you do not worship what I worship.”
+    meaning_en: and you are no worshippers of the One I worship.”
   - surah: 109
     ayah: 6
     relation: revealed
-    meaning_en: “You have your religion, and I have mine.”
+    meaning_en: “Your religion is your own, and my religion is my own.”

@@ -17,7 +17,7 @@ body_en: |
 
   Then Jibril came with Surah al-Kahf, “The Cave”. It told the story of the young men who slept in the cave and that of the traveller, Dhu al-Qarnayn, and it reproached the Prophet ﷺ for wearing himself out with grief over his people. The third question was answered in Surah al-Isra: the spirit is God’s affair, and human beings have been given little knowledge. A shorter report from Ibn Abbas, in al-Tirmidhi, also has Quraysh obtaining that question from the Jews.
 
-  The surah also went back to the promise that he had made. It told him never to say that he would do something tomorrow without making it depend on the will of God, and to remember his Lord whenever he forgot.
+  Surah al-Kahf also went back to the promise that he had made. It told him never to say that he would do something tomorrow without making it depend on the will of God, and to remember his Lord whenever he forgot.
 body_ar: |
   أرادت قريش أن تمتحن النبي ﷺ، فلجأت إلى أهل الكتاب. ويروي ابن إسحاق أنها بعثت النضر بن الحارث وعقبة بن أبي معيط إلى أحبار اليهود بيثرب ليصفا لهم أمره، فأشار الأحبار بأن يُسأل عن ثلاث: عن فتية ذهبوا في الدهر الأول، وعن رجل طوّاف بلغ مشارق الأرض ومغاربها، وعن الروح. فإن أجاب فهو نبي، وإلا فهو متقوّل.
 
@@ -25,7 +25,7 @@ body_ar: |
 
   ثم جاءه جبريل عليه السلام بسورة الكهف، وفيها خبر الفتية الذين ناموا في الكهف، وخبر الرجل الطوّاف ذي القرنين، وفيها عتاب له على شدة حزنه على قومه. وجاء جواب السؤال الثالث في سورة الإسراء: أن الروح من أمر الله، وأن الناس لم يؤتوا من العلم إلا قليلًا. وعند الترمذي رواية أقصر عن ابن عباس رضي الله عنهما، فيها أيضًا أن قريشًا أخذت هذا السؤال عن اليهود.
 
-  وعادت السورة كذلك إلى الوعد الذي قطعه لهم، فعلّمته ألا يقول لشيء إنه فاعله غدًا إلا أن يعلّق ذلك بمشيئة الله، وأن يذكر ربه إذا نسي.
+  وعادت سورة الكهف كذلك إلى الوعد الذي قطعه لهم، فعلّمته ألا يقول لشيء إنه فاعله غدًا إلا أن يعلّق ذلك بمشيئة الله، وأن يذكر ربه إذا نسي.
 caveat_en: >-
   The full story, with the fifteen nights, lacks a sound chain of narrators and is undated. In al-Bukhari, Ibn Mas‘ud describes the question about the spirit being asked in Madinah; some scholars think that it was asked twice.
 caveat_ar: >-
@@ -66,3 +66,11 @@ verses:
     ayah: 85
     relation: revealed
     meaning_en: They ask you about the spirit. Say, “The spirit is my Lord’s affair, and you have been given only a little knowledge.”
+  - surah: 18
+    ayah: 23
+    relation: revealed
+    meaning_en: Never say about anything, “I am going to do that tomorrow,”
+  - surah: 18
+    ayah: 24
+    relation: revealed
+    meaning_en: unless you add that it is as God wills. When you forget, call your Lord to mind, and say, “I hope that my Lord will lead me closer than this to what is right.”

@@ -23,6 +23,8 @@ export function createApp(
     logger,
     // Fastify's request log includes the client's address.
     logController: new LogController({ disableRequestLogging: true }),
+    // A request logs at most one line, so it needs no child logger of its own.
+    childLoggerFactory: (parentLogger) => parentLogger,
     trustProxy: trustedProxies,
     requestTimeout: REQUEST_TIMEOUT_MS,
   });

@@ -9,7 +9,7 @@ function formatRemoval({ record, likelyNewId }: CollectionDiff['removed'][number
   if (likelyNewId === undefined) return [removal];
   return [
     removal,
-    `           This looks renamed to "${likelyNewId}". If so, change its id back to "${record.id}".`,
+    `           This looks renamed to "${likelyNewId}". Readers keep their favourites only if the id stays "${record.id}".`,
   ];
 }
 

@@ -1,4 +1,5 @@
 - id: first-revelation-and-early-call
+  illustration: mountain
   title_en: The first revelation and the early call
   title_ar: بدء الوحي وأول الدعوة
   summary_en: >-
@@ -17,6 +18,7 @@
     - years-in-the-shib
 
 - id: journey-to-taif
+  illustration: oasis
   title_en: The journey to Ta’if
   title_ar: الرحلة إلى الطائف
   summary_en: >-
@@ -32,6 +34,7 @@
     - mutim-protection
 
 - id: hijra
+  illustration: desert_road
   title_en: The Hijra
   title_ar: الهجرة
   summary_en: >-
@@ -50,6 +53,7 @@
     - entering-madinah
 
 - id: hudaybiya-to-the-conquest
+  illustration: valley
   title_en: From al-Hudaybiya to the Conquest
   title_ar: من الحديبية إلى الفتح
   summary_en: >-
@@ -70,6 +74,7 @@
     - bilal-calls-from-kaaba
 
 - id: farewell-pilgrimage
+  illustration: kaaba
   title_en: The Farewell Pilgrimage
   title_ar: حجة الوداع
   summary_en: >-

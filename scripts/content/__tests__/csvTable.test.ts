@@ -1,5 +1,5 @@
 import { stringify } from 'csv-stringify/sync';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildContent } from '../buildContent';
 import { parseCsvTable } from '../input/csvTable';
 import { decimalCellSchema } from '../input/fieldSchemas';

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { z } from 'zod';
-import type { Journey } from '../../../src/core/content/contentSchema';
+import { journeySchema, type Journey } from '../../../src/core/content/contentSchema';
 import { arabicTextSchema, englishTextSchema, idSchema } from './fieldSchemas';
 import { validateRecords, type FieldPath, type ReadResult } from './sourceRecord';
 import { readTextFile } from './textFile';
@@ -17,6 +17,7 @@ const journeyListSchema = z.array(
     title_ar: arabicTextSchema,
     summary_en: englishTextSchema,
     summary_ar: arabicTextSchema,
+    illustration: journeySchema.shape.illustration,
     event_ids: z.array(idSchema).min(MIN_STOP_COUNT),
   }),
 );

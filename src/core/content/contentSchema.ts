@@ -95,6 +95,7 @@ export const journeySchema = z.object({
   title_ar: requiredTextSchema,
   summary_en: requiredTextSchema,
   summary_ar: requiredTextSchema,
+  illustration: z.enum(ILLUSTRATIONS).optional(),
   event_ids: z.array(idSchema),
 });
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_ID_LENGTH, TARGET_TYPES } from '../content/contentSchema';
+import { MAX_ID_LENGTH, TARGET_TYPES, type Target } from '../content/contentSchema';
 import { createTextSchema, type LengthLimits } from '../text/textSchema';
 
 export const FEEDBACK_CATEGORIES = ['addition', 'correction', 'suggestion'] as const;
@@ -26,3 +26,7 @@ export const feedbackRequestSchema = feedbackInputSchema
 export type FeedbackCategory = (typeof FEEDBACK_CATEGORIES)[number];
 export type FeedbackInput = z.infer<typeof feedbackInputSchema>;
 export type FeedbackRequest = z.infer<typeof feedbackRequestSchema>;
+
+export function getFeedbackTarget({ target_type, target_id }: Partial<FeedbackInput>): Target | null {
+  return target_type && target_id ? { target_type, target_id } : null;
+}

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import table from '../../../../generated/cities.json';
 import { MAX_QUERY_LENGTH } from '../../search/queryTerms';
 import { getSuggestedCities, searchCities } from '../citySearch';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import table from '../../../../generated/cities.json';
 import { computeDistanceMeters } from '../../geo/greatCircle';
 import { readCity } from '../cityTable';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { computeShortestRotation } from '../../geo/angles';
 import { advanceHeadingVector, createHeadingVector, getHeadingDegrees } from '../headingSmoothing';

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import type { LocalNotification, NotificationService } from '../../domain/services/notificationService';
 import type { PermissionStatus } from '../../domain/services/permissionStatus';
+import { createTaskQueue } from '../../domain/taskQueue';
 import { convertPermission } from '../location/convertPermission';
 
 const CHANNEL_ID = 'prayer-reminders';
@@ -83,17 +84,13 @@ export function createNotificationService(): NotificationService {
   // Without a handler, a notification that arrives while the app is open is discarded.
   Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
   const needsExactAlarmPermission = Platform.OS === 'android' && Platform.Version >= EXACT_ALARM_API_LEVEL;
-  let queue: Promise<void> = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   return {
     getPermission: async () => resolvePermission(await Notifications.getPermissionsAsync()),
     requestPermission,
-    replaceSchedule(notifications, channelName) {
-      const result = queue.then(() => applySchedule(notifications, channelName));
-      // The caller receives the rejection through `result`; the queue continues.
-      queue = result.catch(() => undefined);
-      return result;
-    },
+    replaceSchedule: (notifications, channelName) =>
+      enqueueTask(() => applySchedule(notifications, channelName)),
     openExactAlarmSettings: needsExactAlarmPermission ? openExactAlarmSettings : null,
   };
 }

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import { OptionButton } from './OptionButton';
+import type { SelectorProps } from './options';
+import { Text } from './Text';
+
+export function SegmentedControl<Value extends string>(selector: SelectorProps<Value>): ReactElement {
+  return (
+    <View
+      role="radiogroup"
+      aria-label={selector.label}
+      className="max-w-full flex-row flex-wrap rounded-[14px] bg-muted"
+    >
+      {selector.options.map((option) => {
+        const isSelected = option.value === selector.value;
+        const color = isSelected ? 'onPrimary' : 'secondary';
+        return (
+          <OptionButton key={option.value} option={option} selector={selector} className="grow p-0.5">
+            <View
+              className={`grow flex-row items-center justify-center gap-1.5 rounded-xl px-2.5 ${isSelected ? 'bg-primary' : 'bg-muted'}`}
+            >
+              {option.icon && <Icon name={option.icon} size={13} color={color} />}
+              <Text variant="label" isStrong color={color}>
+                {option.label}
+              </Text>
+            </View>
+          </OptionButton>
+        );
+      })}
+    </View>
+  );
+}

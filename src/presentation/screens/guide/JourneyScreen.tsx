@@ -1,0 +1,86 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import type { JourneyWithStops } from '../../../core/content/siteRules';
+import { centerRegion, fitRegion } from '../../../core/geo/mapRegion';
+import { MissingRecordScreen } from '../../components/layout/MissingRecordScreen';
+import { PushedScreen } from '../../components/layout/PushedScreen';
+import { Sheet, SheetBody } from '../../components/overlays/Sheet';
+import { LinkRow } from '../../components/rows/LinkRow';
+import { RowGroup } from '../../components/rows/RowGroup';
+import { useLocalization } from '../../i18n/LocalizationProvider';
+import { ContentMap } from '../../map/ContentMap';
+import { createEventPin } from '../../map/mapPins';
+import type { MapPin } from '../../map/mapTypes';
+import { PinMarker } from '../../map/markers';
+import type { ScreenProps } from '../../routes';
+import { useAppSelector } from '../../store/hooks';
+import { selectJourneys } from '../../store/selectors';
+import { StopCard } from './StopCard';
+
+function JourneyMap({ journey }: { journey: JourneyWithStops }): ReactElement {
+  const localization = useLocalization();
+  const { stops } = journey;
+  // Null shows the whole journey, until the user picks a stop.
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const [isListVisible, setIsListVisible] = useState(false);
+  const index = Math.min(selectedIndex ?? 0, stops.length - 1);
+  const stop = stops[index];
+
+  const pins = useMemo(
+    () =>
+      stops.map((event, stopIndex): MapPin => ({
+        ...createEventPin(event, localization),
+        badge: localization.formatNumber(stopIndex + 1),
+        tone: stopIndex === index ? 'gold' : 'primary',
+      })),
+    [stops, index, localization],
+  );
+  const region = useMemo(
+    () =>
+      stop && selectedIndex !== null
+        ? centerRegion(stop, stops.slice(Math.max(0, index - 1), index))
+        : fitRegion(stops),
+    [stops, stop, index, selectedIndex],
+  );
+
+  function selectPin(pin: MapPin): void {
+    setIsListVisible(false);
+    setSelectedIndex(pins.findIndex(({ id }) => id === pin.id));
+  }
+
+  const title = localization.selectText(journey.title_en, journey.title_ar);
+  return (
+    <PushedScreen title={title}>
+      <ContentMap
+        pins={pins}
+        route={stops}
+        region={region}
+        selectedPinId={pins[index]?.id}
+        onPinPress={selectPin}
+        onShowList={() => setIsListVisible(true)}
+      />
+      {stop && <StopCard event={stop} index={index} stopCount={stops.length} onSelect={setSelectedIndex} />}
+      <Sheet isVisible={isListVisible} title={title} onClose={() => setIsListVisible(false)}>
+        <SheetBody>
+          <RowGroup>
+            {pins.map((pin) => (
+              <LinkRow
+                key={pin.id}
+                icon={<PinMarker pin={pin} />}
+                title={pin.title}
+                subtitle={pin.subtitle}
+                onPress={() => selectPin(pin)}
+              />
+            ))}
+          </RowGroup>
+        </SheetBody>
+      </Sheet>
+    </PushedScreen>
+  );
+}
+
+export function JourneyScreen({ route }: ScreenProps<'Journey'>): ReactElement {
+  const journey = useAppSelector((state) =>
+    selectJourneys(state).find(({ id }) => id === route.params.journeyId),
+  );
+  return journey ? <JourneyMap journey={journey} /> : <MissingRecordScreen kind="journey" />;
+}

@@ -1,0 +1,6 @@
+/** The preview needs no Expo account, telemetry or downloaded debugger. */
+export const OFFLINE_EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+};

@@ -1,8 +1,9 @@
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { chromium, type Page } from '@playwright/test';
+
+import { findChromiumPath } from '../chromiumPath';
 
 interface IconSpec {
   fileName: string;
@@ -33,16 +34,6 @@ const ICON_SPECS: IconSpec[] = [
   { fileName: 'splash-light.png', svgFileName: 'emblem.svg', sizePx: 800, scale: SPLASH_SCALE, color: GREEN },
   { fileName: 'splash-dark.png', svgFileName: 'emblem.svg', sizePx: 800, scale: SPLASH_SCALE, color: GOLD },
 ];
-
-function findChromiumPath(): string {
-  try {
-    return execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-  } catch (error) {
-    throw new Error('No `chromium` executable on PATH. Install Chromium to render the icons.', {
-      cause: error,
-    });
-  }
-}
 
 async function renderIcon(page: Page, spec: IconSpec): Promise<void> {
   const svg = readFileSync(path.join(__dirname, spec.svgFileName), 'utf8');

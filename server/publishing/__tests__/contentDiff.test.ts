@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createEvent, createMosque, createPayload, FIRST_TIMESTAMP } from '../../__tests__/support/fixtures';
 import { assignUpdateTimes, diffContent } from '../contentDiff';
 import { formatDiff } from '../formatDiff';

@@ -5,6 +5,7 @@ import { App } from '../src/App';
 import type { Services } from '../src/presentation/services';
 import { getBrowserSimulator } from './browser/browserSimulator';
 import { browserKeyValueStorage, openBrowserDatabase } from './browser/browserStorage';
+import { simulateFontScale } from './browser/fontScale';
 import { FakeMapView } from './browser/map/FakeMapView';
 import './browser/preview.css';
 import { PreviewFrame } from './browser/PreviewFrame';
@@ -29,6 +30,8 @@ const isRightToLeft = !hasPanel && services.layoutDirection.isRightToLeft;
 // react-native-web reads the direction from a View; modals, which are outside it, inherit the document's.
 const directionProps = { dir: isRightToLeft ? 'rtl' : 'ltr', lang: isRightToLeft ? 'ar' : 'en' };
 Object.assign(document.documentElement, directionProps);
+
+if (simulator.getState().fontScale !== 1) simulateFontScale(simulator.getState().fontScale);
 
 function Preview(): ReactElement {
   if (hasPanel) return <PreviewFrame simulator={simulator} apiUrl={services.apiUrl} />;

@@ -30,6 +30,8 @@ export interface DeviceState {
   incomingUrl: string | null;
   /** Read at launch. */
   bundledContent: 'shipped' | 'test';
+  /** Read at launch. */
+  fontScale: number;
   /** Read at launch. Null selects the server that `npm run dev` started. */
   apiUrl: string | null;
 
@@ -70,6 +72,7 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   notificationAnswer: 'granted',
   incomingUrl: null,
   bundledContent: 'shipped',
+  fontScale: 1,
   apiUrl: null,
   openedUrls: [],
   sharedTexts: [],

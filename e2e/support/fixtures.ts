@@ -31,6 +31,8 @@ export const test = baseTest.extend<{ server: ServerDriver; phone: PhoneDriver }
 
   /** Fails the test when the app logs an error or a warning. */
   phone: async ({ page, server }, provide) => {
+    // A development bundle connects to Metro, which does not serve the exported preview.
+    await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
     const problems: string[] = [];
     page.on('pageerror', (error) => problems.push(String(error.stack)));
     page.on('console', (message) => {

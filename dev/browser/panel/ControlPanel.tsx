@@ -131,6 +131,11 @@ export function ControlPanel({ simulator, apiUrl, onRelaunch }: ControlPanelProp
           onChange={(notificationPermission) => changeInSettings({ notificationPermission })}
         />
         <CheckboxField
+          label="Text at 200%, at the next launch"
+          value={state.fontScale === 2}
+          onChange={(isLarge) => updateState({ fontScale: isLarge ? 2 : 1 })}
+        />
+        <CheckboxField
           label="Has a map app"
           value={state.hasMapApp}
           onChange={(hasMapApp) => updateState({ hasMapApp })}

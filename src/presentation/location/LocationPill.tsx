@@ -13,7 +13,10 @@ export function LocationPill({ location }: { location: ActiveLocation }): ReactE
   return (
     <Pill
       icon={SOURCE_ICONS[location.source]}
-      label={formatLocationName(location, localization)}
+      label={localization.joinPhrases(
+        formatLocationName(location, localization),
+        location.source === 'cached' && localization.t('location.cachedMark'),
+      )}
       description={localization.t('settings.location')}
       onPress={onPress}
     />

@@ -16,8 +16,10 @@ export function watchField<Key extends keyof DeviceState>(
     previousValue = value;
     if (value !== null) listener(value as NonNullable<DeviceState[Key]>);
   }
+  // Subscribes first, because `listener` may change the field.
+  const unsubscribe = simulator.subscribe(emitChange);
   emitChange();
-  return simulator.subscribe(emitChange);
+  return unsubscribe;
 }
 
 export function createFakeLocationService(simulator: DeviceSimulator): LocationService {

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { DeviceState } from '../../dev/fakes/deviceSimulator';
+import { buildDeepLink } from '../../src/core/links/deepLink';
 import type { Settings } from '../../src/core/settings/settings';
 import arabicStrings from '../../src/presentation/i18n/ar.json';
 import englishStrings from '../../src/presentation/i18n/en.json';
@@ -75,6 +76,40 @@ export class PhoneDriver {
 
   openTab(name: TabName) {
     return this.page.getByRole('tab', { name: this.strings.tabs[name] }).click();
+  }
+
+  async openMoreScreen(name: string) {
+    await this.openTab('more');
+    await this.tapButton(name);
+  }
+
+  /** Opens the event by deep link, since most rows of the virtualized list are not mounted. */
+  openEvent(id: string) {
+    return this.updateDevice({ incomingUrl: buildDeepLink({ target_type: 'event', target_id: id }) });
+  }
+
+  openMosque(id: string) {
+    return this.updateDevice({ incomingUrl: buildDeepLink({ target_type: 'mosque', target_id: id }) });
+  }
+
+  goBack() {
+    return this.page.getByRole('button', { name: this.strings.common.back, exact: true }).click();
+  }
+
+  searchContent(query: string) {
+    return this.page.getByRole('searchbox').fill(query);
+  }
+
+  getHeading(name: string | RegExp) {
+    return this.page.getByRole('heading', { name, exact: true });
+  }
+
+  getField(name: string) {
+    return this.page.getByRole('textbox', { name });
+  }
+
+  getDialog(name: string | RegExp) {
+    return this.page.getByRole('dialog', { name });
   }
 
   /** A string matches the start of the accessible name. */

@@ -11,6 +11,9 @@ export const SHIPPED_CONTENT = shippedContent as ContentPayload;
 /** Chromium logs each failed request itself, and tests cause such failures on purpose. */
 const BROWSER_NETWORK_MESSAGE = /^Failed to load resource/;
 
+/** A development build connects to Metro, which the exported preview does not have. */
+const METRO_SOCKET_URL = /\/(hot|message)$/;
+
 export interface ServerDriver {
   url: string;
   setFaults(faults: Partial<FaultInjection>): Promise<void>;
@@ -33,6 +36,7 @@ export const test = baseTest.extend<{ server: ServerDriver; phone: PhoneDriver }
   phone: async ({ page, server }, provide) => {
     // A development bundle connects to Metro, which does not serve the exported preview.
     await page.routeWebSocket(/\/(hot|message)$/, () => undefined);
+    await page.routeWebSocket(METRO_SOCKET_URL, () => undefined);
     const problems: string[] = [];
     page.on('pageerror', (error) => problems.push(String(error.stack)));
     page.on('console', (message) => {

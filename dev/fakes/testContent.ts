@@ -38,7 +38,7 @@ export function createTestMosque(id: string, overrides: Partial<Mosque> = {}): M
   };
 }
 
-/** "zu" matches one event and one mosque. Zubayr Mosque is 1.3 km north of the Kaaba. */
+/** "zu" matches one event's place and one mosque. Zubayr Mosque is 1.3 km north of the Kaaba. */
 export const TEST_CONTENT: ContentPayload = {
   version: 1,
   events: [
@@ -46,7 +46,7 @@ export const TEST_CONTENT: ContentPayload = {
     createTestEvent('muzdalifa', {
       title_en: 'The night at Muzdalifa',
       title_ar: 'ليلة مزدلفة',
-      place_name: 'Muzdalifa',
+      place_name: 'Wadi Zulfa',
       lat: 21.3862,
       lng: 39.9125,
       sort_order: 2,

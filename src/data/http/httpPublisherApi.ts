@@ -18,17 +18,25 @@ function assertPayloadSize(byteCount: number): void {
   }
 }
 
+async function fetchJson(url: string, options: RequestInit): Promise<unknown> {
+  const response = await fetch(url, options);
+  if (response.status !== 200) throw new HttpStatusError(response.status);
+  // Content-Length refuses an oversized body before it is read, but counts compressed bytes.
+  assertPayloadSize(Number(response.headers.get('content-length')));
+  const body = await response.text();
+  assertPayloadSize(new TextEncoder().encode(body).length);
+  return JSON.parse(body);
+}
+
 async function requestJson(url: string, timeoutMs: number, options?: RequestInit): Promise<unknown> {
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), timeoutMs);
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  // Aborting is not enough: on Android, Expo's `response.text()` never settles for an incomplete body.
+  const timeout = new Promise<never>((_resolve, reject) => {
+    timer = setTimeout(() => reject(new Error(`Request exceeded the timeout of ${timeoutMs} ms`)), timeoutMs);
+  });
   try {
-    const response = await fetch(url, { ...options, signal: controller.signal });
-    if (response.status !== 200) throw new HttpStatusError(response.status);
-    // Content-Length refuses an oversized body before it is read, but counts compressed bytes.
-    assertPayloadSize(Number(response.headers.get('content-length')));
-    const body = await response.text();
-    assertPayloadSize(new TextEncoder().encode(body).length);
-    return JSON.parse(body);
+    return await Promise.race([fetchJson(url, { ...options, signal: controller.signal }), timeout]);
   } catch (error) {
     controller.abort();
     throw error;

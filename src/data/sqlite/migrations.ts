@@ -59,8 +59,9 @@ export async function migrateDatabase(
   }
   for (const [index, sql] of migrations.entries()) {
     if (index < appliedCount) continue;
-    await runInTransaction(connection, () =>
-      connection.executeScript(`${sql}; PRAGMA user_version = ${index + 1}`),
-    );
+    await runInTransaction(connection, async () => {
+      await connection.executeScript(sql);
+      await connection.executeScript(`PRAGMA user_version = ${index + 1}`);
+    });
   }
 }

@@ -17,7 +17,8 @@ export function localizeDigits(text: string, language: Language): string {
 /** Arabic has no thousands separator here, because it resembles the decimal separator. */
 export function formatNumber(value: number, language: Language, fractionDigits = 0): string {
   const text = value.toFixed(fractionDigits);
-  return language === 'ar' ? localizeDigits(text, language) : text.replace(/\B(?=(\d{3})+(?!\d))/g, ',');
+  if (language === 'ar') return localizeDigits(text, language);
+  return text.replace(/\d+/, (integerPart) => integerPart.replace(/\B(?=(\d{3})+$)/g, ','));
 }
 
 /** Arabic falls back to `english`. Latin text is isolated so that it keeps its order in an Arabic sentence. */

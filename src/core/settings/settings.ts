@@ -26,6 +26,18 @@ const manualLocationSchema = coordinatesSchema.extend({
 
 const prayerOffsetSchema = z.int().min(-MAX_PRAYER_OFFSET_MINUTES).max(MAX_PRAYER_OFFSET_MINUTES).catch(0);
 
+const prayerOffsetsSchema = z.object({
+  fajr: prayerOffsetSchema,
+  dhuhr: prayerOffsetSchema,
+  asr: prayerOffsetSchema,
+  maghrib: prayerOffsetSchema,
+  isha: prayerOffsetSchema,
+});
+
+const prayerNamesSchema = z
+  .array(z.unknown())
+  .transform((values) => PRAYER_NAMES.filter((name) => values.includes(name)));
+
 export const ZERO_PRAYER_OFFSETS = { fajr: 0, dhuhr: 0, asr: 0, maghrib: 0, isha: 0 };
 
 // Every field has its own fallback, so that one unknown value does not reset the others.
@@ -37,9 +49,9 @@ const settingsSchema = z.object({
   clock24: z.boolean().catch(false),
   unit: z.enum(DISTANCE_UNITS).catch('km'),
   manual_location: manualLocationSchema.nullable().catch(null),
-  prayer_offsets: z.record(z.enum(PRAYER_NAMES), prayerOffsetSchema).catch(ZERO_PRAYER_OFFSETS),
+  prayer_offsets: prayerOffsetsSchema.catch(ZERO_PRAYER_OFFSETS),
   hijri_offset: z.int().min(-MAX_HIJRI_OFFSET_DAYS).max(MAX_HIJRI_OFFSET_DAYS).catch(0),
-  reminder_prayers: z.array(z.enum(PRAYER_NAMES)).catch([]),
+  reminder_prayers: prayerNamesSchema.catch([]),
   reminder_lead_minutes: z.literal(REMINDER_LEAD_MINUTES).catch(0),
   reading_size_percent: z.int().min(READING_SIZE_PERCENT.min).max(READING_SIZE_PERCENT.max).catch(100),
   last_read_event_id: z.string().nullable().catch(null),

@@ -1,7 +1,7 @@
 const { LIGHT_COLORS } = require('./src/presentation/theme/colors');
 
 module.exports = {
-  content: ['./src/**/*.tsx'],
+  content: ['./src/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {

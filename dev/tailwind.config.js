@@ -1,2 +1,2 @@
 // Tailwind reads the configuration in the working directory, which is dev/ for the preview.
-module.exports = { ...require('../tailwind.config'), content: ['../src/**/*.tsx'] };
+module.exports = { ...require('../tailwind.config'), content: ['../src/**/*.{ts,tsx}'] };

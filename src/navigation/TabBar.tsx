@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 import { Icon, type IconName } from '../presentation/components/Icon';
 import { CONTENT_CLASS_NAME } from '../presentation/components/layout/contentWidth';
 import { Text } from '../presentation/components/Text';
@@ -14,6 +14,9 @@ const TAB_ICONS: Record<TabName, IconName> = {
   prayer: 'clock',
   more: 'ellipsis-h',
 };
+
+// iOS has no trait for a tab, and VoiceOver would not announce it as a control.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useLocalization();
@@ -32,7 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           return (
             <Pressable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               aria-label={t(`tabs.${tabName}`)}
               accessibilityShowsLargeContentViewer

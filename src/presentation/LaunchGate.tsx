@@ -38,5 +38,5 @@ export function LaunchGate({ children }: PropsWithChildren): ReactElement {
     );
   }
 
-  return <View className="flex-1 bg-background">{renderContent()}</View>;
+  return <View className="flex-1 justify-center bg-background">{renderContent()}</View>;
 }

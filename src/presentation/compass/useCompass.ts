@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
-import { useFrameCallback, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useCallback, useEffect, useState } from 'react';
+import { useFrameCallback, useSharedValue, type FrameInfo, type SharedValue } from 'react-native-reanimated';
 import { useStore } from 'react-redux';
 import type { Coordinates } from '../../core/geo/coordinates';
 import { getCompassStatus, type CompassStatus } from '../../core/qibla/compassStatus';
@@ -33,10 +33,16 @@ function selectDeclinationCoordinates({ location, settings }: RootState): Coordi
 function useSmoothedHeading(sampleDegrees: SharedValue<number>, isActive: boolean): SharedValue<number> {
   const vector = useSharedValue(createHeadingVector(0));
   const smoothedDegrees = useSharedValue(0);
-  const frameCallback = useFrameCallback(({ timeSincePreviousFrame }) => {
-    vector.set(advanceHeadingVector(vector.get(), sampleDegrees.get(), timeSincePreviousFrame ?? 0));
-    smoothedDegrees.set(getHeadingDegrees(vector.get()));
-  }, false);
+  // A new function would register again on each render, and skip a frame.
+  const advanceFrame = useCallback(
+    ({ timeSincePreviousFrame }: FrameInfo) => {
+      'worklet';
+      vector.set(advanceHeadingVector(vector.get(), sampleDegrees.get(), timeSincePreviousFrame ?? 0));
+      smoothedDegrees.set(getHeadingDegrees(vector.get()));
+    },
+    [vector, sampleDegrees, smoothedDegrees],
+  );
+  const frameCallback = useFrameCallback(advanceFrame, false);
   useEffect(() => frameCallback.setActive(isActive), [frameCallback, isActive]);
   return smoothedDegrees;
 }

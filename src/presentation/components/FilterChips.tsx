@@ -6,7 +6,12 @@ import { Text } from './Text';
 
 export function FilterChips<Value extends string>(selector: SelectorProps<Value>): ReactElement {
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="shrink-0 grow-0">
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="shrink-0 grow-0"
+    >
       <View role="radiogroup" aria-label={selector.label} className="flex-row gap-2 px-4 pb-1">
         {selector.options.map((option) => {
           const isSelected = option.value === selector.value;

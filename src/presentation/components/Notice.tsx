@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { TONE_TINTS, type Tone } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 import type { Action } from './Button';
@@ -23,6 +24,7 @@ export function Notice({
   actions = [],
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(tone === 'red' ? message : null);
   return (
     <View
       role={tone === 'red' ? 'alert' : undefined}

@@ -15,7 +15,7 @@ export function Spinner(): ReactElement {
     return () => clearTimeout(timer);
   }, []);
   return (
-    <View className="min-h-[72px] grow items-center justify-center">
+    <View className="h-[72px] items-center justify-center">
       {isVisible && (
         <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.primary} />
       )}

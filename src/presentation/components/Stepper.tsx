@@ -27,9 +27,11 @@ export function Stepper({ label, value, valueText, range, onChange }: StepperPro
         isDisabled={value <= min}
         onPress={() => onChange((storedValue) => Math.max(min, storedValue - step))}
       />
-      <Text isStrong isCentered aria-live="polite" className="min-w-14 px-1">
-        {valueText}
-      </Text>
+      <View aria-live="polite" className="min-w-14 px-1">
+        <Text isStrong isCentered>
+          {valueText}
+        </Text>
+      </View>
       <IconButton
         icon="plus"
         label={t('common.increase', { label })}

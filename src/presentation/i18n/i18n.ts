@@ -15,7 +15,8 @@ declare module 'i18next' {
 export function createI18n(language: Language): i18n {
   const digitProcessor: PostProcessorModule = {
     type: 'postProcessor',
-    name: 'digits',
+    // i18next keeps one registry of processors for all instances.
+    name: `digits-${language}`,
     process: (text) => localizeDigits(text, language),
   };
   const instance = createInstance().use(digitProcessor);

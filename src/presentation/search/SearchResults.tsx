@@ -46,6 +46,7 @@ export function SearchResults({ search, viewMode, onShowList }: SearchResultsPro
     <>
       <View className={`${CONTENT_CLASS_NAME} px-4 pb-2 pt-1`}>
         <SegmentedControl
+          isFullWidth
           label={t('search.segmentLabel')}
           options={SEGMENTS.map((value) => ({ value, label: t(`search.segments.${value}`) }))}
           value={segment}

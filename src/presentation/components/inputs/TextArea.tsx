@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { countCharacters, type LengthLimits } from '../../../core/text/textSchema';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { SectionTitle } from '../Section';
 import { Text } from '../Text';
@@ -37,6 +38,8 @@ export function TextArea({
       ? t('form.tooShort', { count: limits.min })
       : t('form.invalidCharacter');
   }
+
+  useAnnouncement(isInvalid ? describeError() : null);
 
   return (
     <View>

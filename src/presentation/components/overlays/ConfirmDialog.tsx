@@ -24,7 +24,7 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
   return (
     <Overlay isVisible={isVisible} title={title} onClose={onCancel}>
       <View className="m-auto max-h-[85%] w-[88%] max-w-sm rounded-3xl bg-card">
-        <ScrollView contentContainerClassName="p-5 pt-6">
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="p-5 pt-6">
           <StateMessage icon={icon} tone="red" title={title} message={message} />
           <View className="flex-row flex-wrap gap-2">
             <Button

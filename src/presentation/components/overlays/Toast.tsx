@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { hideToast } from '../../store/uiSlice';
@@ -18,13 +19,13 @@ export function Toast(): ReactElement | null {
   const { t } = useLocalization();
   const insets = useSafeAreaInsets();
   const toast = useAppSelector((state) => state.ui.toast);
+  useAnnouncement(toast && t(`toasts.${toast.key}`));
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(t(`toasts.${toast.key}`));
     const timer = setTimeout(() => dispatch(hideToast()), toast.isError ? ERROR_DURATION_MS : DURATION_MS);
     return () => clearTimeout(timer);
-  }, [dispatch, t, toast]);
+  }, [dispatch, toast]);
 
   if (!toast) return null;
   return (

@@ -20,6 +20,7 @@ export function NearbySites(): ReactElement | null {
 
   return (
     <ScrollView
+      keyboardShouldPersistTaps="handled"
       horizontal
       showsHorizontalScrollIndicator={false}
       contentContainerClassName="items-center gap-2 px-4 pt-1.5"

@@ -69,6 +69,7 @@ export function SendFeedbackScreen({ route }: ScreenProps<'SendFeedback'>): Reac
         hasFailed={Boolean(formState.errors.root)}
       >
         <SegmentedControl
+          isFullWidth
           label={t('feedback.categoryLabel')}
           options={FEEDBACK_CATEGORIES.map((value) => ({ value, label: t(`feedback.categories.${value}`) }))}
           value={categoryField.value}

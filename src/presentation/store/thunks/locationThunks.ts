@@ -20,9 +20,11 @@ function cacheFix(fix: PhoneFix): AppThunk {
 }
 
 function applyAccess(access: LocationAccess): AppThunk {
-  return async (dispatch, _getState, { repositories }) => {
+  return async (dispatch, _getState, { repositories, links }) => {
     dispatch(setAccess(access));
-    if (access.permission !== 'denied' && access.permission !== 'blocked') return;
+    const isDenied = access.permission === 'denied' || access.permission === 'blocked';
+    // iOS reports a denial to every app while location services are off.
+    if (!isDenied || (links.platform === 'ios' && !access.areServicesEnabled)) return;
     dispatch(setFix(null));
     await repositories.fix.deleteFix();
   };

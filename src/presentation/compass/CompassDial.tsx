@@ -116,7 +116,7 @@ export function CompassDial({
           <Needle uncertaintyDegrees={uncertaintyDegrees} />
         </RotatingLayer>
         <UprightLayer bearingDegrees={bearingDegrees} heading={heading} radius={size * 0.24}>
-          {targetIcon}
+          <View style={{ transform: [{ scale: size / MAX_DIAL_SIZE }] }}>{targetIcon}</View>
         </UprightLayer>
       </View>
     </View>

@@ -32,7 +32,7 @@ export function GuidanceView({
         subject={subject}
         guidance={guidance}
         compass={compass}
-        targetIcon={renderTargetIcon(40)}
+        targetIcon={renderTargetIcon(44)}
       />
     );
   }

@@ -10,6 +10,8 @@ interface TextProps extends NativeTextProps {
   color?: ColorToken;
   isStrong?: boolean;
   isCentered?: boolean;
+  /** For the user's own words, whose script can differ from the interface's. */
+  hasOwnDirection?: boolean;
   /** Multiplies the variant's size, on top of the phone's own text size. */
   scale?: number;
 }
@@ -19,6 +21,7 @@ export function Text({
   color = 'text',
   isStrong = false,
   isCentered = false,
+  hasOwnDirection = false,
   scale = 1,
   style,
   ...props
@@ -38,6 +41,7 @@ export function Text({
           lineHeight: lineHeight * scale,
           writingDirection: isRightToLeft ? 'rtl' : 'ltr',
         },
+        hasOwnDirection && { writingDirection: 'auto' },
         isCentered && { textAlign: 'center' },
         style,
       ]}

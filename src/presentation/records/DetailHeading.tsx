@@ -13,6 +13,7 @@ interface DetailHeadingProps extends PropsWithChildren {
   placeName?: string;
   /** Null where no distance may be shown. */
   coordinates: Coordinates | null;
+  isApproximate?: boolean;
 }
 
 /** The children are badges, drawn above the title. */
@@ -21,10 +22,11 @@ export function DetailHeading({
   subtitle,
   placeName,
   coordinates,
+  isApproximate,
   children,
 }: DetailHeadingProps): ReactElement {
   const { t, joinPhrases } = useLocalization();
-  const distance = useDistance(coordinates);
+  const distance = useDistance(coordinates, isApproximate);
   const isCached = useAppSelector((state) => state.location.throttledFix?.source === 'cached');
   const placeText = joinPhrases(
     placeName,

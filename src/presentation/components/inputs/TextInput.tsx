@@ -7,8 +7,11 @@ import { MAX_FONT_SCALE, TEXT_VARIANTS } from '../../theme/typography';
 export function TextInput(props: TextInputProps): ReactElement {
   const { colors, colorScheme } = useTheme();
   const { fontFamily, fontSize } = TEXT_VARIANTS.body;
+  const isRightToLeft = useIsRightToLeft();
   // Unlike Text, an input does not follow the layout direction.
-  const textAlign = useIsRightToLeft() ? 'right' : 'left';
+  const textAlign = isRightToLeft ? 'right' : 'left';
+  // The placeholder is in the interface's language; typed text sets its own direction.
+  const writingDirection = isRightToLeft && !props.value ? 'rtl' : 'auto';
   return (
     <NativeTextInput
       keyboardAppearance={colorScheme}
@@ -16,7 +19,7 @@ export function TextInput(props: TextInputProps): ReactElement {
       placeholderTextColor={colors.secondary}
       cursorColor={colors.primary}
       {...props}
-      style={{ color: colors.text, fontFamily, fontSize, textAlign }}
+      style={{ color: colors.text, fontFamily, fontSize, textAlign, writingDirection }}
     />
   );
 }

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { RowContent, type RowContentProps } from './RowContent';
 
-const MIN_LABEL_WIDTH = 130;
+const MIN_LABEL_WIDTH = 104;
 
 /** A row that is not itself pressable. With large text, its control wraps below the label. */
 export function ControlRow({ children, ...content }: PropsWithChildren<RowContentProps>): ReactElement {

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { EventSummary } from '../../../core/content/contentSchema';
-import { isLocated } from '../../../core/content/siteRules';
+import { getLocationCertainty, isLocated } from '../../../core/content/siteRules';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -69,6 +69,7 @@ function EventDetail({ event }: { event: EventSummary }): ReactElement {
         subtitle={formatEventDates(event, localization)}
         placeName={selectText(event.place_name, event.place_name_ar)}
         coordinates={isLocated(event) ? event : null}
+        isApproximate={getLocationCertainty(event) === 'approximate'}
       >
         <Badge {...CATEGORY_STYLES[event.category]} label={t(`categories.${event.category}`)} />
         <Badge label={t(`eras.${event.era}.name`)} />

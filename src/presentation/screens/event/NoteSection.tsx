@@ -15,7 +15,9 @@ export function NoteSection({ text, onEdit }: { text: string; onEdit(): void }):
         onPress={() => onEdit()}
         className="flex-row items-center gap-3 rounded-2xl border border-border bg-card p-3.5 active:opacity-60"
       >
-        <Text className="flex-1">{text}</Text>
+        <Text hasOwnDirection className="flex-1">
+          {text}
+        </Text>
         <Icon name="pen" size={14} color="primary" />
       </Pressable>
     </Section>

@@ -33,7 +33,9 @@ export function DraftRow({ draft }: { draft: FeedbackDraft }): ReactElement {
         <Badge {...STATE_STYLES[draft.state]} label={t(`feedback.states.${draft.state}`)} />
       </View>
       {targetName && <Text isStrong>{targetName}</Text>}
-      <Text selectable>{draft.text}</Text>
+      <Text selectable hasOwnDirection>
+        {draft.text}
+      </Text>
       {draft.state === 'queued' && (
         <Text variant="label" color="secondary">
           {t(isOnline ? 'feedback.willRetry' : 'feedback.waitingForNetwork')}

@@ -1,6 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import type { JourneyWithStops } from '../../../core/content/siteRules';
-import { centerRegion, fitRegion } from '../../../core/geo/mapRegion';
+import { centerRegion, fitRegion, type MapRegion } from '../../../core/geo/mapRegion';
+import type { Coordinates } from '../../../core/geo/coordinates';
+import { sortByDistance } from '../../../core/mosques/mosqueOrder';
 import { MissingRecordScreen } from '../../components/layout/MissingRecordScreen';
 import { PushedScreen } from '../../components/layout/PushedScreen';
 import { Sheet, SheetBody } from '../../components/overlays/Sheet';
@@ -15,6 +17,19 @@ import type { ScreenProps } from '../../routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectJourneys } from '../../store/selectors';
 import { StopCard } from './StopCard';
+
+/** Centres the stop, with the nearer of its neighbours in view. */
+function fitStopRegion(stops: Coordinates[], index: number): MapRegion {
+  const stop = stops[index];
+  if (!stop) return fitRegion(stops);
+  const neighbours = stops.filter((_, stopIndex) => Math.abs(stopIndex - index) === 1);
+  return centerRegion(
+    stop,
+    sortByDistance(neighbours, stop)
+      .slice(0, 1)
+      .map(({ record }) => record),
+  );
+}
 
 function JourneyMap({ journey }: { journey: JourneyWithStops }): ReactElement {
   const localization = useLocalization();
@@ -35,11 +50,8 @@ function JourneyMap({ journey }: { journey: JourneyWithStops }): ReactElement {
     [stops, index, localization],
   );
   const region = useMemo(
-    () =>
-      stop && selectedIndex !== null
-        ? centerRegion(stop, stops.slice(Math.max(0, index - 1), index))
-        : fitRegion(stops),
-    [stops, stop, index, selectedIndex],
+    () => (selectedIndex === null ? fitRegion(stops) : fitStopRegion(stops, index)),
+    [stops, index, selectedIndex],
   );
 
   function selectPin(pin: MapPin): void {

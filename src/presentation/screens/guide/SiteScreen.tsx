@@ -38,7 +38,7 @@ function SiteDetail({ site }: { site: SiteWithEvents }): ReactElement {
 
   return (
     <DetailScreen title={name} illustration={site.illustration}>
-      <DetailHeading title={name} coordinates={site}>
+      <DetailHeading title={name} coordinates={site} isApproximate={pin.isApproximate}>
         <Badge icon="book-open" tone="gold" label={t('common.eventCount', { count: site.events.length })} />
       </DetailHeading>
       <SiteCard pin={pin} placeName={name} certainty={certainty} site={site} />

@@ -15,7 +15,7 @@ interface DateStepperProps {
 export function DateStepper({ unit, title, subtitle, onStep }: DateStepperProps): ReactElement {
   const { t } = useLocalization();
   return (
-    <View className={`${CONTENT_CLASS_NAME} flex-row items-center gap-2 px-4 pt-3`}>
+    <View className={`${CONTENT_CLASS_NAME} flex-row items-center gap-2 px-4 pb-1 pt-3`}>
       <IconButton
         icon="chevron-left"
         surface="card"

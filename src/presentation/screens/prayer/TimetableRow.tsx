@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { PrayerDay } from '../../../core/prayer/prayerTimes';
 import { TIME_NAMES } from '../../../core/prayer/prayerTypes';
 import { getDateParts } from '../../../core/time/calendarDate';
+import { Badge } from '../../components/Badge';
 import { Text } from '../../components/Text';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 
@@ -14,10 +15,20 @@ export function TimetableHeader(): ReactElement {
     <View aria-hidden className="flex-row border-b border-border bg-background px-2 py-2">
       <View className="flex-1" />
       {TIME_NAMES.map((name) => (
-        <Text key={name} variant="caption" isStrong isCentered color="secondary" className="flex-1">
+        <Text key={name} variant="caption" isCentered color="secondary" className="flex-1">
           {t(`times.${name}`)}
         </Text>
       ))}
+    </View>
+  );
+}
+
+/** Marks the first day of a Hijri month. */
+export function HijriMonthRow({ date }: { date: string }): ReactElement {
+  const { formatHijriDate } = useLocalization();
+  return (
+    <View role="listitem" className="items-center py-1.5">
+      <Badge icon="moon" tone="gold" label={formatHijriDate(date, 'date')} />
     </View>
   );
 }

@@ -1,8 +1,9 @@
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { Fragment, useMemo, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { ActiveLocation } from '../../../core/location/activeLocation';
 import { computePrayerDay } from '../../../core/prayer/prayerTimes';
 import { addMonths, listMonthDates } from '../../../core/time/calendarDate';
+import { convertToHijri } from '../../../core/time/hijriDate';
 import { PushedScreen } from '../../components/layout/PushedScreen';
 import { Footnote } from '../../components/Section';
 import { formatLocationName } from '../../hooks/useActiveLocation';
@@ -12,10 +13,10 @@ import { useAppSelector } from '../../store/hooks';
 import { selectPrayerOptions } from '../../store/selectors';
 import { DateStepper } from './DateStepper';
 import { CalculationNotices } from './PrayerNotices';
-import { TimetableHeader, TimetableRow } from './TimetableRow';
+import { HijriMonthRow, TimetableHeader, TimetableRow } from './TimetableRow';
 import { useToday } from './useToday';
 
-const MIN_TABLE_WIDTH = 350;
+const MIN_TABLE_WIDTH = 320;
 const MAX_TABLE_WIDTH = 640;
 const SPACE_ABOVE_TODAY = 140;
 
@@ -48,15 +49,19 @@ function MonthTable({ location, today }: { location: ActiveLocation; today: stri
           <ScrollView key={month} ref={scrollView} tabIndex={0} contentContainerClassName="pt-1">
             <View role="list">
               {days.map((day) => (
-                <TimetableRow
-                  key={day.date}
-                  day={day}
-                  timeZone={location.tz}
-                  isToday={day.date === today}
-                  onTodayLayout={(y) =>
-                    scrollView.current?.scrollTo({ y: Math.max(0, y - SPACE_ABOVE_TODAY), animated: false })
-                  }
-                />
+                <Fragment key={day.date}>
+                  {convertToHijri(day.date, options.hijri_offset).day === 1 && (
+                    <HijriMonthRow date={day.date} />
+                  )}
+                  <TimetableRow
+                    day={day}
+                    timeZone={location.tz}
+                    isToday={day.date === today}
+                    onTodayLayout={(y) =>
+                      scrollView.current?.scrollTo({ y: Math.max(0, y - SPACE_ABOVE_TODAY), animated: false })
+                    }
+                  />
+                </Fragment>
               ))}
             </View>
             <View className="gap-3 p-4" style={{ maxWidth: width }}>

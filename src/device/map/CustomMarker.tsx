@@ -1,6 +1,6 @@
 import { useImperativeHandle, useRef, type PropsWithChildren, type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
-import { Callout, Marker, type LatLng, type MapMarker } from 'react-native-maps';
+import { Callout, Marker, type CalloutPressEvent, type LatLng, type MapMarker } from 'react-native-maps';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
@@ -14,8 +14,9 @@ interface CustomMarkerProps extends PropsWithChildren {
   label: string;
   /** Read by the clustering library, which reports it for each marker of a pressed cluster. */
   identifier?: string;
-  /** Read by the clustering library: false exempts this marker. */
-  cluster?: boolean;
+  /** Read by the clustering library: false exempts this marker. True would make it an empty cluster. */
+  cluster?: false;
+  /** Android reads it only on mount. */
   zIndex?: number;
   callout?: ReactElement;
   onPress?(): void;
@@ -34,6 +35,12 @@ export function CustomMarker(props: CustomMarkerProps): ReactElement {
     onLayout?.();
   }
 
+  function handleCalloutPress(event: CalloutPressEvent): void {
+    // The event would otherwise bubble to the marker's own `onPress`.
+    event.stopPropagation();
+    onCalloutPress?.();
+  }
+
   return (
     <Marker
       ref={marker}
@@ -41,14 +48,15 @@ export function CustomMarker(props: CustomMarkerProps): ReactElement {
       anchor={CENTER_ANCHOR}
       zIndex={zIndex}
       tracksViewChanges={false}
-      accessibilityLabel={label}
+      // The native marker's accessible name. Without a callout, a title would open the default bubble.
+      title={callout ? label : undefined}
       onPress={onPress}
     >
-      <View collapsable={false} onLayout={handleLayout}>
+      <View accessible role="button" aria-label={label} collapsable={false} onLayout={handleLayout}>
         {children}
       </View>
       {callout && (
-        <Callout tooltip onPress={onCalloutPress}>
+        <Callout tooltip onPress={handleCalloutPress}>
           {callout}
         </Callout>
       )}

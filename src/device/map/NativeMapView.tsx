@@ -1,13 +1,13 @@
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import ClusteredMapView from 'react-native-map-clustering';
-import { Polyline, type default as MapView } from 'react-native-maps';
+import type MapView from 'react-native-maps';
 import type { MapPin, MapViewProps } from '../../presentation/map/mapTypes';
 import { CustomMarker, type CustomMarkerHandle } from './CustomMarker';
 import { convertToLatLng, convertToNativeRegion } from './nativeCoordinates';
+import { RouteLine } from './RouteLine';
 
 const CLUSTER_RADIUS = 44;
-const ROUTE_DASH_PATTERN = [10, 8];
 
 // The library's own types leave these two GeoJSON shapes out.
 interface ClusterFeature {
@@ -20,25 +20,40 @@ interface PinFeature {
   properties: { identifier: string };
 }
 
+/** Android reads the map's colour scheme only on mount, so a change of scheme mounts a new map. */
 export function NativeMapView(props: MapViewProps): ReactElement {
-  const { region, animationMs, pins, selectedPinId, route, routeColor, colorScheme, isInteractive } = props;
+  return <FixedSchemeMapView key={props.colorScheme} {...props} />;
+}
+
+function FixedSchemeMapView(props: MapViewProps): ReactElement {
+  const { region, animationMs, pins, selectedPinId, route, routeColor, isInteractive } = props;
   const { renderPin, renderCallout, onPinPress, onCalloutPress } = props;
   const map = useRef<MapView>(null);
   const selectedMarker = useRef<CustomMarkerHandle>(null);
+  const hasPositionedCamera = useRef(false);
   const isCalloutPending = useRef(true);
-  const [initialRegion] = useState(region);
+  const [initialRegion] = useState(() => convertToNativeRegion(region));
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
     if (!isReady) return;
+    // The first move corrects Android, which guesses the zoom of `initialRegion` before layout.
+    map.current?.animateToRegion(
+      convertToNativeRegion(region),
+      hasPositionedCamera.current ? animationMs : 0,
+    );
+    hasPositionedCamera.current = true;
     isCalloutPending.current = true;
-    map.current?.animateToRegion(convertToNativeRegion(region), region === initialRegion ? 0 : animationMs);
     selectedMarker.current?.showCallout();
-  }, [isReady, region, initialRegion, animationMs]);
+  }, [isReady, region, animationMs]);
 
   // Apple Maps opens a callout only for a marker in view, so it is opened again once the camera arrives.
   function handleCameraIdle(): void {
     if (isCalloutPending.current) selectedMarker.current?.showCallout();
+    cancelPendingCallout();
+  }
+
+  function cancelPendingCallout(): void {
     isCalloutPending.current = false;
   }
 
@@ -48,13 +63,13 @@ export function NativeMapView(props: MapViewProps): ReactElement {
       const isSelected = pin.id === selectedPinId;
       return (
         <CustomMarker
-          // A marker's bitmap does not follow its content, so a change of look needs a new marker.
-          key={[pin.id, pin.icon, pin.tone, pin.badge, pin.isApproximate, colorScheme].join()}
+          // A marker's bitmap does not follow its content, so a change of look or z-index needs a new marker.
+          key={[pin.id, pin.icon, pin.tone, pin.badge, pin.isApproximate, isSelected].join()}
           ref={isSelected ? selectedMarker : undefined}
           identifier={pin.id}
           coordinate={convertToLatLng(pin)}
           label={pin.title}
-          cluster={!isSelected}
+          cluster={isSelected ? false : undefined}
           zIndex={isSelected ? 1 : 0}
           callout={isInteractive ? renderCallout(pin) : undefined}
           onPress={() => onPinPress?.(pin)}
@@ -65,22 +80,13 @@ export function NativeMapView(props: MapViewProps): ReactElement {
         </CustomMarker>
       );
     }
-    const routeLine = route && (
-      <Polyline
-        key="route"
-        coordinates={route.map(convertToLatLng)}
-        strokeColor={routeColor}
-        strokeWidth={3}
-        lineDashPattern={ROUTE_DASH_PATTERN}
-      />
-    );
+    const routeLine = route && <RouteLine key="route" route={route} color={routeColor} />;
     return [...pins.map(createMarker), routeLine];
   }, [
     pins,
     selectedPinId,
     route,
     routeColor,
-    colorScheme,
     isInteractive,
     renderPin,
     renderCallout,
@@ -93,7 +99,7 @@ export function NativeMapView(props: MapViewProps): ReactElement {
     const pinCount = properties.point_count;
     return (
       <CustomMarker
-        key={['cluster', id, pinCount, colorScheme].join()}
+        key={['cluster', id, pinCount].join()}
         coordinate={convertToLatLng({ lat, lng })}
         label={props.getClusterLabel(pinCount)}
         onPress={onPress}
@@ -112,8 +118,8 @@ export function NativeMapView(props: MapViewProps): ReactElement {
     <ClusteredMapView
       ref={map}
       style={StyleSheet.absoluteFill}
-      initialRegion={convertToNativeRegion(initialRegion)}
-      userInterfaceStyle={colorScheme}
+      initialRegion={initialRegion}
+      userInterfaceStyle={props.colorScheme}
       showsUserLocation={props.userPosition !== null}
       showsMyLocationButton={false}
       toolbarEnabled={false}
@@ -129,6 +135,7 @@ export function NativeMapView(props: MapViewProps): ReactElement {
       preserveClusterPressBehavior
       renderCluster={renderCluster}
       onClusterPress={handleClusterPress}
+      onMarkerPress={cancelPendingCallout}
       onMapReady={() => setIsReady(true)}
       onRegionChangeComplete={handleCameraIdle}
     >

@@ -1,5 +1,10 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-// NativeWind's default rem on the phone is 14.
-module.exports = withNativeWind(getDefaultConfig(__dirname), { input: './global.css', inlineRem: 16 });
+module.exports = withNativeWind(getDefaultConfig(__dirname), {
+  input: './global.css',
+  // NativeWind's default rem on the phone is 14.
+  inlineRem: 16,
+  // Otherwise each start and export rewrites tsconfig.json.
+  disableTypeScriptGeneration: true,
+});

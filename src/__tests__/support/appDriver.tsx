@@ -74,7 +74,8 @@ async function pressElement(role: string, name: string | RegExp) {
 
 export const pressButton = (name: string | RegExp) => pressElement('button', name);
 export const selectOption = (name: string | RegExp) => pressElement('radio', name);
-export const selectTab = (name: string) => pressElement('tab', name);
+/** jest-expo renders for iOS, where a tab has the button role. */
+export const selectTab = pressButton;
 
 export async function enterText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);

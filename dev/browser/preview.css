@@ -3,6 +3,19 @@ input[role='searchbox'] {
   outline: none;
 }
 
+/*
+ * A covered screen keeps its layout, as on the phone. The web stack sets `display: none`, under which
+ * a virtualized list measures its rows as empty and loses its scroll position.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+}
+
+[aria-hidden='true'][style*='display: none'],
+[aria-hidden='true'][style*='display: none'] * {
+  visibility: hidden !important;
+}
+
 .preview {
   display: flex;
   justify-content: center;

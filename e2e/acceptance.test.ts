@@ -105,6 +105,7 @@ test('9. after a denial, mosques are alphabetical and Prayer asks for a city', a
   await phone.launch({ locationAnswer: 'denied', bundledContent: 'test' });
   await phone.openTab('mosques');
   await phone.tapButton('Continue');
+  await expect(phone.page.getByRole('dialog')).toBeHidden();
 
   await expect(phone.getText('Location isn’t allowed')).toBeVisible();
   await expectMosqueRows(phone, [/Al-Amin Mosque.*—$/, /Masjid Bilal.*—$/, /Zubayr Mosque.*—$/]);

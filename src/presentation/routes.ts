@@ -36,7 +36,7 @@ export type StackParams = {
   Favourites: undefined;
   Notes: undefined;
   Settings: undefined;
-  SendFeedback: { category: FeedbackCategory; target?: Target } | undefined;
+  SendFeedback: { category: FeedbackCategory; target?: Target; text?: string } | undefined;
   About: undefined;
 };
 

@@ -60,7 +60,7 @@ function SizedMap({ size, ...map }: MapViewProps & { size: Size }): ReactElement
           )
         );
       })}
-      {openPin && (
+      {openPin && map.renderCallout && (
         <button
           className="fake-map-callout"
           data-testid="callout"

@@ -6,16 +6,18 @@ export type CompassStatus = 'starting' | 'unavailable' | 'calibrating' | 'accura
 interface CompassHistory {
   startedAtMs: number;
   hasSample: boolean;
+  hasAccurateSample: boolean;
   /** When the current run of low-accuracy samples began; null while accuracy is good. */
   lowAccuracySinceMs: number | null;
 }
 
 /** Only the absence of a first sample means no compass: later silence is a stationary phone. */
 export function getCompassStatus(
-  { startedAtMs, hasSample, lowAccuracySinceMs }: CompassHistory,
+  { startedAtMs, hasSample, hasAccurateSample, lowAccuracySinceMs }: CompassHistory,
   nowMs: number,
 ): CompassStatus {
   if (!hasSample) return nowMs - startedAtMs >= FIRST_SAMPLE_TIMEOUT_MS ? 'unavailable' : 'starting';
   const isAccuracyLow = lowAccuracySinceMs !== null && nowMs - lowAccuracySinceMs > LOW_ACCURACY_DELAY_MS;
-  return isAccuracyLow ? 'calibrating' : 'accurate';
+  if (isAccuracyLow) return 'calibrating';
+  return hasAccurateSample ? 'accurate' : 'starting';
 }

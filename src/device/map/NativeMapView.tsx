@@ -71,7 +71,7 @@ function FixedSchemeMapView(props: MapViewProps): ReactElement {
           label={pin.title}
           cluster={isSelected ? false : undefined}
           zIndex={isSelected ? 1 : 0}
-          callout={isInteractive ? renderCallout(pin) : undefined}
+          callout={isInteractive ? renderCallout?.(pin) : undefined}
           onPress={() => onPinPress?.(pin)}
           onCalloutPress={() => onCalloutPress(pin)}
           onLayout={isSelected ? () => selectedMarker.current?.showCallout() : undefined}

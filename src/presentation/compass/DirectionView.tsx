@@ -51,7 +51,7 @@ function Measurement({ value, label }: { value: string; label: string }): ReactE
 }
 
 export function DirectionView({ subject, guidance, compass, targetIcon }: DirectionViewProps): ReactElement {
-  const { t, formatDistance } = useLocalization();
+  const { t, formatLongDistance } = useLocalization();
   const { haptics } = useDependencies();
   const { status, headingDegrees } = compass;
   const isOnBearing = useIsOnBearing(headingDegrees, guidance.bearingDegrees);
@@ -97,7 +97,7 @@ export function DirectionView({ subject, guidance, compass, targetIcon }: Direct
       <View className="mt-2 flex-row flex-wrap gap-2">
         <Measurement value={bearingText} label={t('compass.bearingLabel')} />
         <Measurement
-          value={formatDistance(guidance.distanceMeters)}
+          value={formatLongDistance(guidance.distanceMeters)}
           label={t(`compass.${subject}.distanceLabel`)}
         />
       </View>

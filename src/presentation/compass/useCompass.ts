@@ -61,18 +61,23 @@ export function useCompass(): Compass {
     const getTimeMs = (): number => clock.getNow().getTime();
     const startedAtMs = getTimeMs();
     let latestDegrees: number | null = null;
+    let hasAccurateSample = false;
     let lowAccuracySinceMs: number | null = null;
 
     const getCoordinates = (): Coordinates | null => selectDeclinationCoordinates(store.getState());
     const unsubscribe = heading.watchHeading({ hasLocationPermission, getCoordinates }, (sample) => {
       latestDegrees = sample.degrees;
+      hasAccurateSample ||= sample.isAccurate;
       lowAccuracySinceMs = sample.isAccurate ? null : (lowAccuracySinceMs ?? getTimeMs());
       sampleDegrees.set(sample.degrees);
     });
     const timer = setInterval(() => {
       if (latestDegrees === null) sampleDegrees.set(0);
       setStatus(
-        getCompassStatus({ startedAtMs, hasSample: latestDegrees !== null, lowAccuracySinceMs }, getTimeMs()),
+        getCompassStatus(
+          { startedAtMs, hasSample: latestDegrees !== null, hasAccurateSample, lowAccuracySinceMs },
+          getTimeMs(),
+        ),
       );
       setHeadingDegrees(latestDegrees === null ? null : Math.round(latestDegrees));
     }, READING_INTERVAL_MS);

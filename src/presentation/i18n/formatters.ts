@@ -3,7 +3,7 @@ import { ar } from 'date-fns/locale/ar';
 import { enGB } from 'date-fns/locale/en-GB';
 import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
-import { convertDistance } from '../../core/format/distance';
+import { convertDistance, type DisplayDistance } from '../../core/format/distance';
 import { padTwoDigits, splitDuration } from '../../core/format/duration';
 import { formatNumber, joinPhrases, localizeDigits, selectText } from '../../core/format/localizedText';
 import type { Settings } from '../../core/settings/settings';
@@ -12,6 +12,8 @@ import { convertToHijri } from '../../core/time/hijriDate';
 import { getClockTimeInZone } from '../../core/time/timeZone';
 
 type HijriMonth = 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9 | 10 | 11 | 12;
+
+const MIN_WHOLE_DISTANCE = 100;
 
 const DATE_PATTERNS = {
   full: { en: 'EEEE, d MMMM yyyy', ar: 'EEEE d MMMM yyyy' },
@@ -28,6 +30,8 @@ export interface Localization {
   joinPhrases(...phrases: (string | null | undefined | false)[]): string;
   formatNumber(value: number): string;
   formatDistance(meters: number): string;
+  /** Like `formatDistance`, but without a decimal from 100 km or 100 mi. */
+  formatLongDistance(meters: number): string;
   /** `date` is 'YYYY-MM-DD', or an ISO instant to show in the phone's zone. */
   formatDate(date: string, pattern: keyof typeof DATE_PATTERNS): string;
   formatHijriDate(date: string, pattern: 'date' | 'month'): string;
@@ -42,6 +46,12 @@ export type FormatSettings = Pick<Settings, 'language' | 'unit' | 'clock24' | 'h
 
 export function createLocalization(t: TFunction, settings: FormatSettings): Localization {
   const { language, unit, clock24, hijri_offset } = settings;
+
+  function formatDisplayDistance(distance: DisplayDistance): string {
+    return t(`units.${distance.unit}`, {
+      value: formatNumber(distance.value, language, distance.fractionDigits),
+    });
+  }
 
   function formatClockDigits(instant: Date, timeZone: string): string {
     const { hour, minute } = getClockTimeInZone(instant, timeZone);
@@ -59,11 +69,13 @@ export function createLocalization(t: TFunction, settings: FormatSettings): Loca
     formatNumber: (value) => formatNumber(value, language),
     formatClockDigits,
 
-    formatDistance(meters) {
+    formatDistance: (meters) => formatDisplayDistance(convertDistance(meters, unit)),
+
+    formatLongDistance(meters) {
       const distance = convertDistance(meters, unit);
-      return t(`units.${distance.unit}`, {
-        value: formatNumber(distance.value, language, distance.fractionDigits),
-      });
+      return formatDisplayDistance(
+        distance.value >= MIN_WHOLE_DISTANCE ? { ...distance, fractionDigits: 0 } : distance,
+      );
     },
 
     formatDate(date, pattern) {

@@ -15,7 +15,7 @@ import { useChooseCityAction } from './useLocationPrompt';
 export function TravelNotice({ location }: { location: ActiveLocation }): ReactElement | null {
   const dispatch = useAppDispatch();
   const localization = useLocalization();
-  const { t, formatDistance } = localization;
+  const { t, formatLongDistance } = localization;
   const { locale } = useDependencies();
   const now = useNow(MINUTE_MS);
   const chooseCityAction = useChooseCityAction();
@@ -29,7 +29,7 @@ export function TravelNotice({ location }: { location: ActiveLocation }): ReactE
     return (
       <Notice
         icon="plane"
-        message={t('location.farFromCity', { city, distance: formatDistance(travel.distanceMeters) })}
+        message={t('location.farFromCity', { city, distance: formatLongDistance(travel.distanceMeters) })}
         actions={[{ label: t('location.useMyLocation'), onPress: () => dispatch(switchToPhoneLocation()) }]}
       />
     );

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { canSplitCluster, fitRegion, MAP_SPANS, type MapRegion } from '../../core/geo/mapRegion';
-import type { Action } from '../components/Button';
 import { IconButton } from '../components/IconButton';
 import { useLocalization } from '../i18n/LocalizationProvider';
+import { useTargetDestination } from '../records/useTargetDestination';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { showErrorToast } from '../store/uiSlice';
 import { ClusterSheet } from './ClusterSheet';
@@ -16,16 +16,16 @@ interface ContentMapProps extends Pick<
   'region' | 'pins' | 'selectedPinId' | 'route' | 'onPinPress'
 > {
   onShowList(): void;
-  /** Offered on the offline panel when the map has one target. */
-  pointTheWayAction?: Action | null;
 }
 
 /** A full-size map. A cluster zooms in or, where that would not split it, opens a list. */
-export function ContentMap({ region, onShowList, pointTheWayAction, ...map }: ContentMapProps): ReactElement {
+export function ContentMap({ region, onShowList, ...map }: ContentMapProps): ReactElement {
   const dispatch = useAppDispatch();
   const { t } = useLocalization();
   const fix = useAppSelector((state) => state.location.throttledFix);
   const isGranted = useAppSelector((state) => state.location.access?.permission === 'granted');
+  const targetPin = map.pins.find((pin) => map.pins.length === 1 || pin.id === map.selectedPinId);
+  const destination = useTargetDestination(targetPin?.target);
   const [cluster, setCluster] = useState({ pins: [] as MapPin[], isVisible: false });
   // A move requested here holds until the caller passes another region.
   const [cameraMove, setCameraMove] = useState<{ from: MapRegion; to: MapRegion } | null>(null);
@@ -43,9 +43,8 @@ export function ContentMap({ region, onShowList, pointTheWayAction, ...map }: Co
     else dispatch(showErrorToast('noFixYet'));
   }
 
-  const listAction = { label: t('map.showList'), onPress: onShowList };
   return (
-    <OfflineCover alternatives={pointTheWayAction ? [listAction, pointTheWayAction] : [listAction]}>
+    <OfflineCover destination={destination} onShowList={onShowList}>
       <ThemedMap
         {...map}
         isInteractive

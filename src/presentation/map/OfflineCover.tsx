@@ -5,20 +5,28 @@ import { FullStateMessage } from '../components/StateMessage';
 import { Text } from '../components/Text';
 import { useIsOnline } from '../hooks/useDeviceState';
 import { useLocalization } from '../i18n/LocalizationProvider';
+import { usePointTheWayAction } from '../records/destinations';
+import type { Destination } from '../routes';
 
 interface OfflineCoverProps extends PropsWithChildren {
-  /** What works without tiles. */
-  alternatives: Action[];
-  isCompact?: boolean;
+  /** The map's one target, if it has one: the compass needs no tiles. */
+  destination: Destination | null;
+  /** Omitted by a small map, which gets a compact panel. */
+  onShowList?(): void;
 }
 
 /** The app cannot tell whether the platform has cached tiles, so the map stays mounted under this panel. */
-export function OfflineCover({ alternatives, isCompact = false, children }: OfflineCoverProps): ReactElement {
+export function OfflineCover({ destination, onShowList, children }: OfflineCoverProps): ReactElement {
   const { t } = useLocalization();
   const isOnline = useIsOnline();
   const [isDismissed, setIsDismissed] = useState(false);
   const isCovered = !isOnline && !isDismissed;
-  const actions = [...alternatives, { label: t('map.showSaved'), onPress: () => setIsDismissed(true) }];
+  const isCompact = !onShowList;
+  const actions = [
+    onShowList && { label: t('map.showList'), onPress: onShowList },
+    usePointTheWayAction(destination),
+    { label: t('map.showSaved'), onPress: () => setIsDismissed(true) },
+  ].filter((action): action is Action => Boolean(action));
 
   return (
     <View className={isCompact ? 'min-h-40' : 'flex-1'}>

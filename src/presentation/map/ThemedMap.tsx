@@ -48,7 +48,8 @@ export function ThemedMap(props: ThemedMapProps): ReactElement {
       userPosition={fix?.source === 'gps' ? fix : null}
       renderPin={renderPin}
       renderCluster={renderCluster}
-      renderCallout={renderCallout}
+      // A journey's card names the stop, and a callout would cover the route.
+      renderCallout={props.route ? undefined : renderCallout}
       getClusterLabel={(count) => t('map.cluster', { count })}
       onCalloutPress={openPin}
     />

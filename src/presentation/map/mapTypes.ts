@@ -35,7 +35,8 @@ export interface MapViewProps {
   colorScheme: 'light' | 'dark';
   renderPin(pin: MapPin): ReactElement;
   renderCluster(pinCount: number): ReactElement;
-  renderCallout(pin: MapPin): ReactElement;
+  /** Omitted where pins have no callout. */
+  renderCallout?(pin: MapPin): ReactElement;
   getClusterLabel(pinCount: number): string;
   onPinPress?(pin: MapPin): void;
   onCalloutPress(pin: MapPin): void;

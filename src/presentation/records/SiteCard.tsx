@@ -27,7 +27,7 @@ export function SiteCard({ pin, placeName, certainty, site }: SiteCardProps): Re
   return (
     <>
       <View className="overflow-hidden rounded-2xl border border-border bg-card">
-        <MapPreview pin={pin} />
+        <MapPreview pin={pin} destination={destination} />
         <View className="gap-1 p-3.5">
           <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
             <Text isStrong className="shrink">

@@ -1,4 +1,4 @@
-import type { LocationCertainty, Site } from '../../core/content/contentSchema';
+import type { LocationCertainty, Mosque, Site } from '../../core/content/contentSchema';
 import { getDirectionsTarget } from '../../core/content/siteRules';
 import type { Action } from '../components/Button';
 import type { Localization } from '../i18n/formatters';
@@ -7,6 +7,10 @@ import { useAppNavigation, type Destination } from '../routes';
 
 export function getAccessNote(site: Site | undefined, { selectText }: Localization): string | undefined {
   return site?.access && selectText(site.access.note_en, site.access.note_ar);
+}
+
+export function createMosqueDestination(mosque: Mosque, { selectText }: Localization): Destination {
+  return { lat: mosque.lat, lng: mosque.lng, name: selectText(mosque.name_en, mosque.name_ar) };
 }
 
 export function createSiteDestination(

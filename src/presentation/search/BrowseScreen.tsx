@@ -31,6 +31,8 @@ export function BrowseScreen({
   const viewMode = route.params?.viewMode ?? 'list';
   const [typedQuery, setTypedQuery] = useState('');
   const search = useContentSearch(typedQuery);
+  const isSearching = search.query !== '';
+  const isListShown = !isSearching && viewMode === 'list';
 
   function setViewMode(nextViewMode: ViewMode): void {
     Keyboard.dismiss();
@@ -54,14 +56,18 @@ export function BrowseScreen({
       <View className={`${CONTENT_CLASS_NAME} px-4 pb-1.5`}>
         <SearchField label={searchLabel} value={typedQuery} onChange={setTypedQuery} />
       </View>
-      {search.query === '' ? (
-        <>
-          <View className={CONTENT_CLASS_NAME}>{filter}</View>
-          {viewMode === 'list' ? list : renderMap(showList)}
-        </>
-      ) : (
-        <SearchResults search={search} viewMode={viewMode} onShowList={showList} />
-      )}
+      {!isSearching && <View className={CONTENT_CLASS_NAME}>{filter}</View>}
+      <View className="flex-1">
+        {/* The list stays mounted, so that it keeps its scroll position. */}
+        <View
+          aria-hidden={!isListShown}
+          className={`absolute inset-0 ${isListShown ? 'pointer-events-auto visible' : 'pointer-events-none invisible'}`}
+        >
+          {list}
+        </View>
+        {isSearching && <SearchResults search={search} viewMode={viewMode} onShowList={showList} />}
+        {!isSearching && viewMode === 'map' && renderMap(showList)}
+      </View>
     </TabScreen>
   );
 }

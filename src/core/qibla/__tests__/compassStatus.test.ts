@@ -1,7 +1,7 @@
 import { getCompassStatus } from '../compassStatus';
 
-const NO_SAMPLE = { startedAtMs: 0, hasSample: false, lowAccuracySinceMs: null };
-const ACCURATE = { ...NO_SAMPLE, hasSample: true };
+const NO_SAMPLE = { startedAtMs: 0, hasSample: false, hasAccurateSample: false, lowAccuracySinceMs: null };
+const ACCURATE = { ...NO_SAMPLE, hasSample: true, hasAccurateSample: true };
 
 test('waits three seconds for the first sample', () => {
   expect(getCompassStatus(NO_SAMPLE, 2999)).toBe('starting');
@@ -20,4 +20,8 @@ test.each([
   [1001, 'calibrating'],
 ])('after %d ms of low accuracy the status is %s', (nowMs, expected) => {
   expect(getCompassStatus({ ...ACCURATE, lowAccuracySinceMs: 0 }, nowMs)).toBe(expected);
+});
+
+test('does not report accuracy before any sample was accurate', () => {
+  expect(getCompassStatus({ ...NO_SAMPLE, hasSample: true, lowAccuracySinceMs: 0 }, 500)).toBe('starting');
 });

@@ -12,7 +12,8 @@ import { SlideIn } from './SlideIn';
 
 const DURATION_MS = 3000;
 const ERROR_DURATION_MS = 6000;
-const TAB_BAR_CLEARANCE = 80;
+/** Clears the tab bar and a form's submit button. */
+const BOTTOM_CLEARANCE = 132;
 
 export function Toast(): ReactElement | null {
   const dispatch = useAppDispatch();
@@ -31,7 +32,7 @@ export function Toast(): ReactElement | null {
   return (
     <View
       className="pointer-events-none absolute inset-x-4 items-center"
-      style={{ bottom: insets.bottom + TAB_BAR_CLEARANCE }}
+      style={{ bottom: insets.bottom + BOTTOM_CLEARANCE }}
     >
       <SlideIn key={toast.key} style={{ maxWidth: '100%' }}>
         <View

@@ -1,17 +1,15 @@
 import { useMemo, type ReactElement } from 'react';
 import type { EventSummary } from '../../../core/content/contentSchema';
-import { getLocationCertainty } from '../../../core/content/siteRules';
 import { fitRegion } from '../../../core/geo/mapRegion';
 import { MissingRecordScreen } from '../../components/layout/MissingRecordScreen';
 import { PushedScreen } from '../../components/layout/PushedScreen';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { ContentMap } from '../../map/ContentMap';
 import { createEventPin } from '../../map/mapPins';
-import { createSiteDestination, usePointTheWayAction } from '../../records/destinations';
 import { openTabList, useAppNavigation, type ScreenProps } from '../../routes';
 import { useAppSelector } from '../../store/hooks';
 import { getTargetKey, selectEvents } from '../../store/selectors';
-import { useEventSite, useEventSummary } from './useEvent';
+import { useEventSummary } from './useEvent';
 
 function EventMap({ event }: { event: EventSummary }): ReactElement {
   const localization = useLocalization();
@@ -22,14 +20,12 @@ function EventMap({ event }: { event: EventSummary }): ReactElement {
     [events, localization],
   );
   const region = useMemo(() => fitRegion([event]), [event]);
-  const destination = createSiteDestination(useEventSite(event), getLocationCertainty(event), localization);
   return (
     <PushedScreen title={localization.t('biography.mapTitle')}>
       <ContentMap
         pins={pins}
         region={region}
         selectedPinId={getTargetKey({ target_type: 'event', target_id: event.id })}
-        pointTheWayAction={usePointTheWayAction(destination)}
         onShowList={() => openTabList(navigation, 'biography')}
       />
     </PushedScreen>

@@ -33,7 +33,7 @@ export function SendFeedbackScreen({ route }: ScreenProps<'SendFeedback'>): Reac
       category: route.params?.category ?? 'suggestion',
       target_type: null,
       target_id: null,
-      text: '',
+      text: route.params?.text ?? '',
       ...route.params?.target,
     },
   });
@@ -95,7 +95,7 @@ export function SendFeedbackScreen({ route }: ScreenProps<'SendFeedback'>): Reac
           </Section>
         )}
       </FormBody>
-      <UnsavedTextGuard hasUnsavedText={textField.value.trim() !== ''} />
+      <UnsavedTextGuard hasUnsavedText={textState.isDirty} />
     </PushedScreen>
   );
 }

@@ -52,7 +52,7 @@ function SiteDetail({ site }: { site: SiteWithEvents }): ReactElement {
       <Section title={t('sites.whatHappenedHere')}>
         <EventTimeline events={site.events} />
       </Section>
-      <CorrectionButton />
+      <CorrectionButton text={`${name}: `} />
     </DetailScreen>
   );
 }

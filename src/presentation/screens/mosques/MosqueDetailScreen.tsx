@@ -9,6 +9,7 @@ import { useLocalization } from '../../i18n/LocalizationProvider';
 import { createMosquePin } from '../../map/mapPins';
 import { MapPreview } from '../../map/MapPreview';
 import { CorrectionButton } from '../../records/CorrectionButton';
+import { createMosqueDestination } from '../../records/destinations';
 import { DetailHeading } from '../../records/DetailHeading';
 import { DirectionButtons } from '../../records/DirectionButtons';
 import { EventTimeline } from '../../records/EventCard';
@@ -28,7 +29,8 @@ function MosqueDetail({ mosque }: { mosque: Mosque }): ReactElement {
   );
   const pin = useMemo(() => createMosquePin(mosque, localization), [mosque, localization]);
   const target = { target_type: 'mosque', target_id: mosque.id } as const;
-  const name = selectText(mosque.name_en, mosque.name_ar);
+  const destination = createMosqueDestination(mosque, localization);
+  const { name } = destination;
 
   return (
     <DetailScreen
@@ -48,10 +50,10 @@ function MosqueDetail({ mosque }: { mosque: Mosque }): ReactElement {
           label={t(mosque.is_historic ? 'mosques.historicMosque' : 'mosques.mosque')}
         />
       </DetailHeading>
-      <DirectionButtons destination={{ lat: mosque.lat, lng: mosque.lng, name }} />
+      <DirectionButtons destination={destination} />
       <ReadingText text={selectText(mosque.description, mosque.description_ar)} />
       <View className="overflow-hidden rounded-2xl border border-border">
-        <MapPreview pin={pin} />
+        <MapPreview pin={pin} destination={destination} />
       </View>
       {events.length > 0 && (
         <Section title={t('mosques.relatedEvents')}>

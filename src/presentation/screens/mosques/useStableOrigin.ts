@@ -15,7 +15,9 @@ export function useStableOrigin(fix: Coordinates | null): StableOrigin {
   const [origin, setOrigin] = useState(fix);
   const [isTouched, setIsTouched] = useState(false);
   const [isScrolled, setIsScrolled] = useState(false);
-  if (origin !== fix && !isTouched && !isScrolled) setOrigin(fix);
+  // After a denial, an order by distance would still reveal the deleted position.
+  const canReorder = fix === null || (!isTouched && !isScrolled);
+  if (origin !== fix && canReorder) setOrigin(fix);
   return {
     origin,
     touchHandlers: {

@@ -10,7 +10,8 @@ import { PushedScreen } from '../../components/layout/PushedScreen';
 import { Notice } from '../../components/Notice';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { UnsavedTextGuard } from '../../components/overlays/UnsavedTextGuard';
-import { Text } from '../../components/Text';
+import { LinkRow } from '../../components/rows/LinkRow';
+import { RowGroup } from '../../components/rows/RowGroup';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { useAppNavigation, type ScreenProps } from '../../routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -35,6 +36,7 @@ function NoteForm({ subject, note, isOrphaned }: NoteFormProps): ReactElement {
     defaultValues: { text: note?.text ?? '' },
   });
   const { field, fieldState } = useController({ control, name: 'text' });
+  const eventTitle = selectText(subject.event_title_en, subject.event_title_ar);
 
   // Leaving waits for a render, so that the unsaved-text guard is off by then.
   useEffect(() => {
@@ -61,10 +63,17 @@ function NoteForm({ subject, note, isOrphaned }: NoteFormProps): ReactElement {
         isSubmitting={formState.isSubmitting}
         hasFailed={Boolean(formState.errors.root)}
       >
-        <Text role="heading" variant="heading" className="px-1">
-          {selectText(subject.event_title_en, subject.event_title_ar)}
-        </Text>
-        {isOrphaned && <Notice message={t('notes.orphanedMessage')} />}
+        {isOrphaned ? (
+          <Notice icon="unlink" title={eventTitle} message={t('notes.orphanedMessage')} />
+        ) : (
+          <RowGroup>
+            <LinkRow
+              icon="book-open"
+              title={eventTitle}
+              onPress={() => navigation.navigate('EventDetail', { eventId: subject.event_id })}
+            />
+          </RowGroup>
+        )}
         <TextArea
           label={t('notes.yourNote')}
           placeholder={t('notes.placeholder')}

@@ -44,6 +44,16 @@ test('the list keeps its scroll position across tabs', async ({ phone }) => {
   await expect(row).toBeInViewport();
 });
 
+test('the list keeps its scroll position behind the map', async ({ phone }) => {
+  await phone.launch();
+  const row = await scrollToLaterEvent(phone);
+  await phone.chooseOption('Map');
+  await expect(getMap(phone)).toBeVisible();
+  await phone.chooseOption('List');
+
+  await expect(row).toBeInViewport();
+});
+
 test('Next and Previous step through the events, one step from the list', async ({ phone }) => {
   const [, secondEvent, thirdEvent] = SHIPPED_CONTENT.events;
   await phone.launch();

@@ -38,7 +38,7 @@ test('"Point the way" follows the user to a mosque, offline', async ({ phone }) 
   const heading = { degrees: 0, isAccurate: true };
   await phone.launch({ ...AT_KAABA, heading, bundledContent: 'test', isOnline: false });
   await phone.openMosque('north');
-  await phone.tapButton('Point the way');
+  await phone.getButton('Point the way').first().click();
   await expect(phone.getHeading('Straight ahead')).toBeVisible();
   await expect(phone.getText(/^1\.3\skm$/)).toBeVisible();
   await expect(phone.getText('not a walking route')).toBeVisible();

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import type { DeviceState } from '../../dev/fakes/deviceSimulator';
+import { DEVICE_STATE_KEY } from '../../dev/browser/browserSimulator';
+import { DEFAULT_DEVICE_STATE, type DeviceState } from '../../dev/fakes/deviceSimulator';
 import { buildDeepLink } from '../../src/core/links/deepLink';
 import type { Settings } from '../../src/core/settings/settings';
 import arabicStrings from '../../src/presentation/i18n/ar.json';
@@ -34,8 +35,8 @@ export class PhoneDriver {
     const isArabic = (settings.language ?? deviceState.languageCode) === 'ar';
     this.strings = isArabic ? arabicStrings : englishStrings;
     const state = {
+      ...DEFAULT_DEVICE_STATE,
       apiUrl: this.apiUrl,
-      languageCode: 'en',
       isRightToLeft: isArabic,
       clockOffsetMs: computeClockOffset(now),
       ...deviceState,
@@ -44,7 +45,7 @@ export class PhoneDriver {
       (items) => {
         if (localStorage.length === 0) Object.assign(localStorage, items);
       },
-      { simulated_device: JSON.stringify(state), settings: JSON.stringify(settings) },
+      { [DEVICE_STATE_KEY]: JSON.stringify(state), settings: JSON.stringify(settings) },
     );
     await this.page.goto(process.env.PREVIEW_URL!);
   }

@@ -21,6 +21,7 @@ export interface ServerDriver {
 }
 
 export const test = baseTest.extend<{ server: ServerDriver; phone: PhoneDriver }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   server: async ({}, provide) => {
     const app = createFakeServer(() => SHIPPED_CONTENT);
     await provide({

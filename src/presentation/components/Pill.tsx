@@ -16,9 +16,9 @@ export function Pill({ label, description, icon, onPress }: PillProps): ReactEle
       role="button"
       aria-label={description ? `${description}: ${label}` : label}
       onPress={() => onPress()}
-      className="min-h-11 max-w-full shrink justify-center active:opacity-60"
+      className="min-h-11 max-w-full shrink justify-center py-0.5 active:opacity-60"
     >
-      <View className="flex-row items-center gap-1.5 rounded-full bg-muted px-3 py-1.5">
+      <View className="flex-row items-center gap-1.5 rounded-3xl bg-muted px-3 py-1.5">
         {icon && <Icon name={icon} size={12} color="primary" />}
         <Text variant="label" isStrong className="shrink">
           {label}

@@ -7,7 +7,7 @@ import { useDistance } from '../hooks/useDistance';
 export function DistanceText({ target }: { target: Coordinates }): ReactElement {
   const distance = useDistance(target);
   return (
-    <Text variant="label" isStrong color={distance ? 'primary' : 'secondary'} className="max-w-[30%]">
+    <Text variant="label" isStrong color={distance ? 'primary' : 'secondary'}>
       {distance ?? '—'}
     </Text>
   );

@@ -70,7 +70,7 @@ export const MosqueRow = memo(function MosqueRow(props: RowOptions & { mosque: M
           district
         )
       }
-      trailing={<DistanceText target={mosque} />}
+      value={<DistanceText target={mosque} />}
       accessory={hasStar && <FavouriteButton {...target} title={title} />}
       onPress={useSelectHandler(target, onSelect)}
     />

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { MAX_QUERY_LENGTH } from '../../../core/search/queryTerms';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -14,6 +15,7 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
   const { t } = useLocalization();
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View
@@ -23,7 +25,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={isLargeText ? t('search.shortLabel') : label}
         value={value}
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}

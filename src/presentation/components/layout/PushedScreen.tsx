@@ -20,6 +20,7 @@ export function PushedScreen({ title, children }: PropsWithChildren<{ title: str
             color="onBar"
             isCentered
             numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
             className="flex-1"
           >
             {title}

@@ -24,18 +24,18 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
   return (
     <Overlay isVisible={isVisible} title={title} onClose={onCancel}>
       <View className="m-auto max-h-[85%] w-[88%] max-w-sm rounded-3xl bg-card">
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="p-5 pt-6">
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="px-5 pt-6" tabIndex={0}>
           <StateMessage icon={icon} tone="red" title={title} message={message} />
-          <View className="flex-row flex-wrap gap-2">
-            <Button
-              isFlexible
-              variant="outlined"
-              label={cancelLabel ?? t('common.cancel')}
-              onPress={onCancel}
-            />
-            <Button isFlexible variant="danger" label={confirmLabel} onPress={onConfirm} />
-          </View>
         </ScrollView>
+        <View className="flex-row flex-wrap gap-2 px-5 pb-5 pt-1">
+          <Button
+            isFlexible
+            variant="outlined"
+            label={cancelLabel ?? t('common.cancel')}
+            onPress={onCancel}
+          />
+          <Button isFlexible variant="danger" label={confirmLabel} onPress={onConfirm} />
+        </View>
       </View>
     </Overlay>
   );

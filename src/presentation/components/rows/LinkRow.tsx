@@ -28,7 +28,8 @@ export function LinkRow({
         className={`${ROW_CLASS_NAME} flex-1 active:opacity-60`}
       >
         <RowContent {...content} />
-        {trailing ?? (!accessory && <Icon name="chevron-right" size={13} color="secondary" />)}
+        {trailing ??
+          (!accessory && !content.value && <Icon name="chevron-right" size={13} color="secondary" />)}
       </Pressable>
       {accessory && <View className="pe-1.5">{accessory}</View>}
     </View>

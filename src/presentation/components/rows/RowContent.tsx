@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Tone } from '../../theme/colors';
 import type { IconName } from '../Icon';
 import { IconTile } from '../IconTile';
@@ -14,6 +15,8 @@ export interface RowContentProps {
   title: ReactNode;
   subtitle?: ReactNode;
   subtitleLineLimit?: number;
+  /** Drawn at the end of the row or, with large text, under the subtitle. */
+  value?: ReactNode;
   isDanger?: boolean;
 }
 
@@ -23,8 +26,10 @@ export function RowContent({
   title,
   subtitle,
   subtitleLineLimit,
+  value,
   isDanger,
 }: RowContentProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <>
       {typeof icon === 'string' ? <IconTile icon={icon} tone={isDanger ? 'red' : tone} /> : icon}
@@ -37,7 +42,9 @@ export function RowContent({
             {subtitle}
           </Text>
         ) : null}
+        {isLargeText && value}
       </View>
+      {!isLargeText && value}
     </>
   );
 }

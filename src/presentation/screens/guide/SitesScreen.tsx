@@ -25,7 +25,7 @@ function SiteRow({ site, hasDistance }: { site: SiteWithEvents; hasDistance: boo
         t('common.eventCount', { count: site.events.length }),
         t(`certainty.${certainty}.name`),
       )}
-      trailing={hasDistance ? <DistanceText target={site} /> : undefined}
+      value={hasDistance ? <DistanceText target={site} /> : undefined}
       onPress={() => navigation.navigate('Site', { siteId: site.id })}
     />
   );

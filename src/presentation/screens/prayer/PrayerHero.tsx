@@ -6,6 +6,7 @@ import { getDateInZone } from '../../../core/time/timeZone';
 import { ChoiceSheet } from '../../components/overlays/ChoiceSheet';
 import { Pill } from '../../components/Pill';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { LocationPill } from '../../location/LocationPill';
 import { useMethodChoice } from '../settings/settingChoices';
@@ -47,12 +48,15 @@ interface NextPrayerSummaryProps {
 
 export function NextPrayerSummary({ nextPrayer, day, now, timeZone }: NextPrayerSummaryProps): ReactElement {
   const { t, formatTime } = useLocalization();
+  const isLargeText = useIsLargeText();
   const prayerName = t(`times.${nextPrayer.name}`);
   const isTomorrow = getDateInZone(nextPrayer.time, timeZone) > day.date;
   return (
     <>
-      <SunArc day={day} now={now} />
-      <Text variant="title" isCentered className="-mt-8">
+      <View className={isLargeText ? 'w-full' : '-mb-8 w-full'}>
+        <SunArc day={day} now={now} />
+      </View>
+      <Text variant="title" isCentered>
         {t('prayer.countdownTitle', { prayer: prayerName })}
       </Text>
       <Countdown time={nextPrayer.time} prayerName={prayerName} />

@@ -29,6 +29,15 @@ describe('formatDistance', () => {
   });
 });
 
+describe('formatLongDistance', () => {
+  it.each([
+    [99_400, '99.4\u00a0km'],
+    [4_793_800, '4,794\u00a0km'],
+  ])('shows %d m as "%s"', (meters, expectedText) => {
+    expect(english.formatLongDistance(meters)).toBe(expectedText);
+  });
+});
+
 describe('formatTime', () => {
   const formatInRiyadh = (localization: typeof english, time: string) =>
     localization.formatTime(new Date(`2027-02-08T${time}:00+03:00`), 'Asia/Riyadh');

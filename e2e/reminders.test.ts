@@ -85,3 +85,24 @@ test('a later launch schedules from its own day', async ({ phone }) => {
 
   await expectFirstNotification(phone, { time: '2027-02-08T15:15:00.000Z' });
 });
+
+test('changing the method reschedules the reminders', async ({ phone }) => {
+  await phone.launch({ ...WITH_MAGHRIB_REMINDER, settings: { reminder_prayers: ['isha'] } });
+  await expectFirstNotification(phone, { body: '7:30 pm · Makkah' });
+  await phone.openTab('prayer');
+  await phone.tapButton('Calculation method');
+  await phone.chooseOption('Muslim World League');
+
+  await expectFirstNotification(phone, { body: expect.stringMatching(/^7:1\d pm/) });
+});
+
+test('changing the language reschedules the reminders', async ({ phone }) => {
+  await phone.launch(WITH_MAGHRIB_REMINDER);
+  await phone.openMoreScreen('Settings');
+  await phone.tapButton('Language');
+  await phone.chooseOption('العربية');
+  await phone.tapButton('Change and restart');
+  await expect(phone.getHeading('السيرة')).toBeVisible();
+
+  await expectFirstNotification(phone, { title: 'حان وقت المغرب' });
+});

@@ -77,3 +77,29 @@ test('an approximate location offers no directions', async ({ phone }) => {
   await expect(phone.getText(phone.strings.certainty.approximate.description)).toBeVisible();
   await expect(phone.getButton(/^(Point the way|Open in external maps)/)).toHaveCount(0);
 });
+
+test('the offline map of a single search result points the way', async ({ phone }) => {
+  await phone.launch({ ...AT_KAABA, bundledContent: 'test', isOnline: false });
+  await phone.searchContent('zubayr');
+  await phone.chooseOption('Map');
+  await phone.tapButton('Point the way');
+
+  await expect(phone.getHeading('Zubayr Mosque')).toBeVisible();
+});
+
+test('a correction to a site starts with its name', async ({ phone }) => {
+  const site = getSite('kaaba');
+  await phone.launch();
+  await phone.tapButton('Places');
+  await phone.tapButton(site.name_en);
+  await phone.tapButton('Suggest a correction');
+
+  await expect(phone.getField('Your message')).toHaveValue(`${site.name_en}: `);
+});
+
+test('the distance to an approximate location is marked as approximate', async ({ phone }) => {
+  await phone.launch(IN_MAKKAH);
+  await phone.openEvent('year-of-the-elephant');
+
+  await expect(phone.getText(/about [\d.]+\skm away/)).toBeVisible();
+});

@@ -87,3 +87,15 @@ test.describe('in the note editor', () => {
     await expect(phone.getField('Your note')).toHaveValue('a'.repeat(2001));
   });
 });
+
+test('a note in My notes leads to its event', async ({ phone }) => {
+  await phone.launch({ bundledContent: 'test' });
+  await phone.openEvent('first');
+  await addNote(phone, 'visit at dawn');
+  await phone.openMoreScreen('My notes');
+  await phone.tapButton('The first event');
+  await expect(phone.getField('Your note')).toBeVisible();
+  await phone.tapButton('The first event');
+
+  await expect(phone.getText('The story of first.')).toBeVisible();
+});

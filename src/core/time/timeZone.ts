@@ -1,7 +1,6 @@
-import { tzOffset } from '@date-fns/tz';
+import { IANAZone } from 'luxon';
 
-import { addDays } from './calendarDate';
-import { DAY_MS, MINUTE_MS } from './duration';
+import { MINUTE_MS } from './duration';
 import { findTimeZoneAlias } from './timeZoneAliases';
 
 export interface ClockTime {
@@ -12,9 +11,9 @@ export interface ClockTime {
 
 /** Returns NaN when the platform rejects both `timeZone` and its alias. */
 function lookUpOffsetMinutes(instant: Date, timeZone: string): number {
-  const offsetMinutes = tzOffset(timeZone, instant);
+  const offsetMinutes = IANAZone.create(timeZone).offset(instant.getTime());
   const alias = Number.isNaN(offsetMinutes) ? findTimeZoneAlias(timeZone) : undefined;
-  return alias === undefined ? offsetMinutes : tzOffset(alias, instant);
+  return alias === undefined ? offsetMinutes : IANAZone.create(alias).offset(instant.getTime());
 }
 
 export function isSupportedTimeZone(timeZone: string): boolean {
@@ -43,15 +42,4 @@ export function getDateInZone(instant: Date, timeZone: string): string {
 export function getClockTimeInZone(instant: Date, timeZone: string): ClockTime {
   const shiftedInstant = shiftToZone(instant, timeZone);
   return { hour: shiftedInstant.getUTCHours(), minute: shiftedInstant.getUTCMinutes() };
-}
-
-/** Returns the first instant of the next date, which is 01:00 where daylight saving skips midnight. */
-export function findNextMidnight(instant: Date, timeZone: string): Date {
-  const date = getDateInZone(instant, timeZone);
-  const utcMidnightMs = Date.parse(addDays(date, 1));
-  // The offset can change around midnight, so try the offsets before and after it.
-  const candidatesMs = [utcMidnightMs - DAY_MS, utcMidnightMs + DAY_MS]
-    .map((probeMs) => utcMidnightMs - getZoneOffsetMinutes(new Date(probeMs), timeZone) * MINUTE_MS)
-    .filter((candidateMs) => getDateInZone(new Date(candidateMs), timeZone) > date);
-  return new Date(Math.min(...candidatesMs));
 }

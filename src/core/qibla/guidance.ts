@@ -53,7 +53,8 @@ function selectOrigin(
   { liveFix, cachedFix, manualCity }: PositionCandidates,
   target: Coordinates,
 ): Origin | null {
-  if (manualCity && !isNearTarget(manualCity, target) && !isNearTarget(liveFix, target)) {
+  const recentFix = liveFix ?? (cachedFix && cachedFix.ageMs < MAX_CACHED_FIX_AGE_MS ? cachedFix : null);
+  if (manualCity && !isNearTarget(manualCity, target) && !isNearTarget(recentFix, target)) {
     return { ...manualCity, accuracy_m: 0, source: 'manual' };
   }
   if (liveFix) {
@@ -62,10 +63,9 @@ function selectOrigin(
   if (!cachedFix) {
     return null;
   }
-  const isUserNearTarget = isNearTarget(manualCity ?? cachedFix, target);
+  const isUserNearTarget = isNearTarget(manualCity, target) || isNearTarget(cachedFix, target);
   const isUsableNearTarget =
-    cachedFix.ageMs < MAX_CACHED_FIX_AGE_MS &&
-    computeDistanceMeters(cachedFix, target) > MIN_CACHED_FIX_DISTANCE_M;
+    recentFix !== null && computeDistanceMeters(cachedFix, target) > MIN_CACHED_FIX_DISTANCE_M;
   return !isUserNearTarget || isUsableNearTarget ? { ...cachedFix, source: 'cached' } : null;
 }
 

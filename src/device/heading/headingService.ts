@@ -1,4 +1,5 @@
 import { watchHeadingAsync, type LocationHeadingObject } from 'expo-location';
+import { Platform } from 'react-native';
 
 import { normalizeDegrees } from '../../core/geo/angles';
 import type { HeadingOptions, HeadingSample, HeadingService } from '../../domain/services/headingService';
@@ -14,10 +15,13 @@ const MIN_ACCURACY_LEVEL = 2;
 
 function convertPlatformHeading(heading: LocationHeadingObject, options: HeadingOptions): HeadingSample {
   const isAccurate = heading.accuracy >= MIN_ACCURACY_LEVEL;
-  if (heading.trueHeading !== UNKNOWN_TRUE_HEADING) {
+  const coordinates = options.getCoordinates();
+  // Android takes its declination from the last known position, which can predate a flight.
+  const prefersOwnDeclination = Platform.OS === 'android' && coordinates !== null;
+  if (heading.trueHeading !== UNKNOWN_TRUE_HEADING && !prefersOwnDeclination) {
     return { degrees: normalizeDegrees(heading.trueHeading), isAccurate };
   }
-  const field = computeGeomagneticField(options.getCoordinates());
+  const field = computeGeomagneticField(coordinates);
   return convertToTrueHeading({ degrees: heading.magHeading, isAccurate }, field);
 }
 

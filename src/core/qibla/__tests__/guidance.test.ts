@@ -120,3 +120,16 @@ describe('near the target', () => {
     expect(computeQibla({ liveFix: createFix(100, accuracy) }).kind).toBe(expected);
   });
 });
+
+test('uses a recent cached fix near the Kaaba in place of a distant manual city', () => {
+  expect(computeQibla({ manualCity: LONDON, cachedFix: createCachedFix(-1500, 1) })).toMatchObject({
+    source: 'cached',
+    bearingDegrees: expect.closeTo(0),
+  });
+});
+
+test('shows no needle for a distant manual city when a recent cached fix is beside the Kaaba', () => {
+  expect(computeQibla({ manualCity: LONDON, cachedFix: createCachedFix(300, 1) }).kind).toBe(
+    'needs_live_fix',
+  );
+});

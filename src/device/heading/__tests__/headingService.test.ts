@@ -74,6 +74,13 @@ describe('with location permission', () => {
     expect(listener).toHaveBeenCalledWith({ degrees: 353, isAccurate: true });
   });
 
+  test("replaces Android's declination once a position is known", () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const { listener, emitHeading } = startWatch({ hasLocationPermission: true });
+    emitHeading({ trueHeading: 94, magHeading: 90, accuracy: 3 });
+    expect(listener).toHaveBeenCalledWith({ degrees: TRUE_HEADING_FACING_EAST, isAccurate: true });
+  });
+
   test('adds the declination to the magnetic heading while the true heading is -1', () => {
     const { listener, emitHeading } = startWatch({ hasLocationPermission: true });
     emitHeading({ trueHeading: -1, magHeading: 90, accuracy: 3 });

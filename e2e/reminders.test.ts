@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { chooseCity, listNotifications, requestReminder } from './support/flows';
-import { AT_KAABA } from './support/launchPresets';
+import { AT_KAABA, IN_LONDON } from './support/launchPresets';
 import { computeClockOffset, type LaunchOptions, type PhoneDriver } from './support/PhoneDriver';
 
 const IOS_NOTIFICATION_LIMIT = 64;
@@ -105,4 +105,23 @@ test('changing the language reschedules the reminders', async ({ phone }) => {
   await expect(phone.getHeading('السيرة')).toBeVisible();
 
   await expectFirstNotification(phone, { title: 'حان وقت المغرب' });
+});
+
+test('losing the location tells the user that reminders have stopped', async ({ phone }) => {
+  await phone.launch(WITH_MAGHRIB_REMINDER);
+  await expectFirstNotification(phone, { title: 'It’s time for Maghrib' });
+  await phone.updateInBackground({ locationPermission: 'denied' });
+
+  await expect(phone.page.getByRole('status')).toContainText('Your reminders have stopped');
+});
+
+test('a reminder says when its time is estimated', async ({ phone }) => {
+  await phone.launch({
+    ...WITH_MAGHRIB_REMINDER,
+    ...IN_LONDON,
+    now: '2027-06-21T12:00:00Z',
+    settings: { reminder_prayers: ['fajr'] },
+  });
+
+  await expectFirstNotification(phone, { body: expect.stringContaining('Estimated') });
 });

@@ -99,3 +99,14 @@ test('a note in My notes leads to its event', async ({ phone }) => {
 
   await expect(phone.getText('The story of first.')).toBeVisible();
 });
+
+test('an open editor follows a later save of its note', async ({ phone }) => {
+  await phone.launch({ bundledContent: 'test' });
+  await phone.openEvent('first');
+  await phone.tapButton('Add a note');
+  await phone.tapButton('The first event');
+  await addNote(phone, 'visit at dawn');
+  await phone.goBack();
+
+  await expect(phone.getField('Your note')).toHaveValue('visit at dawn');
+});

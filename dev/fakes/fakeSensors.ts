@@ -3,6 +3,9 @@ import type { LocationAccess, LocationService } from '../../src/domain/services/
 import type { Unsubscribe } from '../../src/domain/services/subscription';
 import type { DeviceSimulator, DeviceState } from './deviceSimulator';
 
+/** A phone repeats its position while it has a signal. */
+const POSITION_INTERVAL_MS = 2000;
+
 /** Emits the field's value now and on each change, unless it is null. */
 export function watchField<Key extends keyof DeviceState>(
   simulator: DeviceSimulator,
@@ -38,7 +41,17 @@ export function createFakeLocationService(simulator: DeviceSimulator): LocationS
       if (locationPermission !== 'blocked') simulator.updateState({ locationPermission: locationAnswer });
       return getAccess();
     },
-    watchPosition: (listener) => watchField(simulator, 'position', listener),
+    watchPosition(listener) {
+      const unsubscribe = watchField(simulator, 'position', listener);
+      const timer = setInterval(() => {
+        const { position } = simulator.getState();
+        if (position) listener(position);
+      }, POSITION_INTERVAL_MS);
+      return () => {
+        unsubscribe();
+        clearInterval(timer);
+      };
+    },
   };
 }
 

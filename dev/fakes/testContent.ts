@@ -1,10 +1,15 @@
-import type { BiographyEvent, ContentPayload, Mosque } from '../../src/core/content/contentSchema';
+import {
+  getContentVersion,
+  type BiographyEvent,
+  type ContentPayload,
+  type Mosque,
+} from '../../src/core/content/contentSchema';
 import { KAABA_COORDINATES } from '../../src/core/geo/coordinates';
 import type { BundledContent } from '../../src/domain/services/deviceServices';
 
 const UPDATED_AT = '2027-01-01T00:00:00.000Z';
 
-/** Has exactly the specification's fields, unless `overrides` adds more. */
+/** Has exactly the base fields, unless `overrides` adds more. */
 export function createTestEvent(id: string, overrides: Partial<BiographyEvent> = {}): BiographyEvent {
   return {
     ...KAABA_COORDINATES,
@@ -24,7 +29,7 @@ export function createTestEvent(id: string, overrides: Partial<BiographyEvent> =
   };
 }
 
-/** Has exactly the specification's fields, unless `overrides` adds more. */
+/** Has exactly the base fields, unless `overrides` adds more. */
 export function createTestMosque(id: string, overrides: Partial<Mosque> = {}): Mosque {
   return {
     ...KAABA_COORDINATES,
@@ -73,6 +78,5 @@ export const TEST_CONTENT: ContentPayload = {
 };
 
 export function createBundledContent(payload: ContentPayload, hash = 'test'): BundledContent {
-  const item_count = payload.events.length + payload.mosques.length;
-  return { manifest: { version: payload.version, item_count, hash }, loadPayload: () => payload };
+  return { manifest: { ...getContentVersion(payload), hash }, loadPayload: () => payload };
 }

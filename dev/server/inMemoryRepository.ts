@@ -1,7 +1,7 @@
 import { constants } from 'node:zlib';
-import { encodeRelease, getContentVersion } from '../../server/publishing/release';
+import { encodeRelease } from '../../server/publishing/release';
 import type { ServerRepository } from '../../server/repository';
-import type { ContentPayload } from '../../src/core/content/contentSchema';
+import { getContentVersion, type ContentPayload } from '../../src/core/content/contentSchema';
 import type { FeedbackRequest } from '../../src/core/feedback/feedbackSchema';
 
 interface InMemoryRepository extends ServerRepository {

@@ -1,14 +1,13 @@
 import { createHash } from 'node:crypto';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import type { ContentManifest, ContentPayload } from '../../src/core/content/contentSchema';
+import { getContentVersion, type ContentManifest, type ContentPayload } from '../../src/core/content/contentSchema';
 
 /** Writes `content.json` and `content-manifest.json` to `outputDirectory`. */
 export function writeContent(payload: ContentPayload, outputDirectory: string): void {
   const json = JSON.stringify(payload);
   const manifest: ContentManifest = {
-    version: payload.version,
-    item_count: payload.events.length + payload.mosques.length,
+    ...getContentVersion(payload),
     hash: createHash('sha256').update(json).digest('hex'),
   };
   mkdirSync(outputDirectory, { recursive: true });

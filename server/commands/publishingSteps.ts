@@ -1,9 +1,10 @@
+import { getContentVersion } from '../../src/core/content/contentSchema';
 import { MAX_PAYLOAD_BYTES, type ContentPayload } from '../../src/core/content/contentSchema';
 import type { Database } from '../database/connection';
 import { findLatestVersion, findRelease, insertRelease } from '../database/releaseQueries';
 import { assignUpdateTimes, diffContent } from '../publishing/contentDiff';
 import { formatDiff } from '../publishing/formatDiff';
-import { decodeRelease, encodeRelease, getContentVersion } from '../publishing/release';
+import { decodeRelease, encodeRelease } from '../publishing/release';
 import type { CommandContext } from './command';
 import type { Terminal } from './terminal';
 

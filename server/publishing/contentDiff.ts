@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ContentPayload } from '../../src/core/content/contentSchema';
+import { indexById } from '../../src/core/content/recordIndex';
 
 const COLLECTIONS = ['events', 'mosques', 'sites', 'journeys'] as const;
 
@@ -13,10 +14,6 @@ export interface CollectionDiff {
   /** `likelyNewId` is the id of an added record that looks like the same one. */
   removed: { record: ContentRecord; likelyNewId: string | undefined }[];
   isReordered: boolean;
-}
-
-function indexById<T extends ContentRecord>(records: T[]): Map<string, T> {
-  return new Map(records.map((record) => [record.id, record]));
 }
 
 function findChangedFields(previous: Record<string, unknown>, next: Record<string, unknown>): string[] {

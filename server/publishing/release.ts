@@ -1,7 +1,11 @@
 import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
-import type { ContentPayload, ContentVersion } from '../../src/core/content/contentSchema';
+import {
+  getContentVersion,
+  type ContentPayload,
+  type ContentVersion,
+} from '../../src/core/content/contentSchema';
 
 /** The version that the first build of the app bundles. */
 export const FIRST_BUNDLED_VERSION = 1;
@@ -13,10 +17,6 @@ export const CONTENT_ENCODINGS = ['br', 'gzip', 'identity'] as const;
 export interface Release extends ContentVersion {
   sha256: string;
   bodies: Record<(typeof CONTENT_ENCODINGS)[number], Buffer>;
-}
-
-export function getContentVersion(payload: ContentPayload): ContentVersion {
-  return { version: payload.version, item_count: payload.events.length + payload.mosques.length };
 }
 
 export async function encodeRelease(

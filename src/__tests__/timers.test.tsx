@@ -41,6 +41,26 @@ describe('without a fix', () => {
   });
 });
 
+describe('with a live fix', () => {
+  it('marks it as cached 60 s after the signal is lost', async () => {
+    const phone = await openTab('Prayer');
+    await updateDevice(phone, { position: null });
+
+    await advanceTime(59_999);
+    expect(screen.getByRole('button', { name: 'Location: Makkah' })).toBeOnTheScreen();
+    await advanceTime(1);
+    expect(screen.getByRole('button', { name: 'Location: Makkah · cached' })).toBeOnTheScreen();
+  });
+
+  it('keeps it live while positions arrive', async () => {
+    await openTab('Prayer');
+
+    await advanceTime(61_000);
+
+    expect(screen.getByRole('button', { name: 'Location: Makkah' })).toBeOnTheScreen();
+  });
+});
+
 it('searches 250 ms after the last keystroke', async () => {
   await openTab('Biography');
   await enterText('Search events and mosques', 'zu');

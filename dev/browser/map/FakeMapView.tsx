@@ -92,7 +92,7 @@ function SizedMap({ size, ...map }: MapViewProps & { size: Size }): ReactElement
   );
 }
 
-/** Stands in for the phone's map. It fetches no tiles. */
+/** A fake of the phone's map. It fetches no tiles. */
 export function FakeMapView(props: MapViewProps): ReactElement {
   const [size, setSize] = useState<Size | null>(null);
   return (

@@ -1,6 +1,7 @@
 import { splitIntoTerms } from '../../../src/core/search/foldText';
 import { MOSQUE_WORDS } from '../../../src/core/search/mosqueWords';
-import { hasArabicLetter, hasLatinLetter } from '../input/fieldSchemas';
+import { hasArabicLetter } from '../../../src/core/text/arabicScript';
+import { hasLatinLetter } from '../input/fieldSchemas';
 
 interface MosqueNames {
   name_en?: string;

@@ -139,3 +139,7 @@ export interface ContentPayload {
 export interface ContentManifest extends ContentVersion {
   hash: string;
 }
+
+export function getContentVersion(payload: ContentPayload): ContentVersion {
+  return { version: payload.version, item_count: payload.events.length + payload.mosques.length };
+}

@@ -25,6 +25,8 @@ export interface PrayerDay extends Record<TimeName, Date> {
 export interface NextPrayer {
   name: PrayerName;
   time: Date;
+  /** Present only for an estimated time. */
+  isEstimated?: boolean;
 }
 
 const RAMADAN_ISHA_INTERVAL_MS = 120 * MINUTE_MS;
@@ -84,7 +86,13 @@ export function findNextPrayer(location: ZonedCoordinates, now: Date, options: P
   const today = getDateInZone(now, location.tz);
   return [-1, 0, 1]
     .map((dayOffset) => computePrayerDay(location, addDays(today, dayOffset), options))
-    .flatMap((day) => PRAYER_NAMES.map((name) => ({ name, time: day[name] })))
+    .flatMap((day) =>
+      PRAYER_NAMES.map((name) => ({
+        name,
+        time: day[name],
+        ...(day.estimates[name] && { isEstimated: true }),
+      })),
+    )
     .filter((prayer) => prayer.time > now)
     .reduce((earliest, prayer) => (prayer.time < earliest.time ? prayer : earliest));
 }

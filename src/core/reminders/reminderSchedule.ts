@@ -22,6 +22,7 @@ export interface Reminder {
   date: string;
   prayer: PrayerName;
   prayerTime: Date;
+  isEstimated: boolean;
 }
 
 export interface ReminderSchedule {
@@ -61,6 +62,7 @@ function listReminders({
         date: day.date,
         prayer,
         prayerTime: day[prayer],
+        isEstimated: prayer in day.estimates,
       })),
     )
     .filter((reminder) => reminder.time > now)

@@ -1,3 +1,5 @@
+import { convertToWesternDigits } from '../text/arabicScript';
+
 const IGNORED_CHARACTERS = new RegExp(
   [
     '[\\u0300-\\u036f]', // Latin accents
@@ -36,17 +38,13 @@ const EQUIVALENTS: Record<string, string> = {
 };
 const EQUIVALENT_CHARACTERS = new RegExp(`[${Object.keys(EQUIVALENTS).join('')}]`, 'g');
 
-/** Arabic-Indic and Persian digits. Both ranges start at a multiple of 16. */
-const EASTERN_DIGITS = /[٠-٩۰-۹]/g;
-
 /** Returns the form of `text` in which search and alphabetical order compare it. */
 export function foldText(text: string): string {
-  return text
+  return convertToWesternDigits(text)
     .toLowerCase()
     .normalize('NFD')
     .replace(IGNORED_CHARACTERS, '')
-    .replace(EQUIVALENT_CHARACTERS, (character) => EQUIVALENTS[character] ?? character)
-    .replace(EASTERN_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
+    .replace(EQUIVALENT_CHARACTERS, (character) => EQUIVALENTS[character] ?? character);
 }
 
 /** Folds `text` and splits it at white space and hyphens. */

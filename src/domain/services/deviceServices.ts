@@ -18,7 +18,7 @@ export interface BundledContent {
   loadPayload(): unknown;
 }
 
-/** What an entry point hands in: the phone's services, or fakes. */
+/** What an entry point injects: the phone's services, or fakes. */
 export interface DeviceServices {
   apiUrl: string;
   appVersion: string;

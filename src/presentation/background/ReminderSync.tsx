@@ -4,8 +4,9 @@ import { useIsForeground } from '../hooks/useDeviceState';
 import { useLocalization } from '../i18n/LocalizationProvider';
 import { useDependencies } from '../services';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { selectPrayerOptions } from '../store/selectors';
+import { selectLocationStatus, selectPrayerOptions } from '../store/selectors';
 import { replaceSchedule } from '../store/thunks/reminderThunks';
+import { showErrorToast } from '../store/uiSlice';
 import { buildReminderNotifications } from './reminderNotifications';
 
 function ReminderScheduler(): null {
@@ -17,6 +18,10 @@ function ReminderScheduler(): null {
   const options = useAppSelector(selectPrayerOptions);
   const enabledPrayers = useAppSelector((state) => state.settings.reminder_prayers);
   const leadMinutes = useAppSelector((state) => state.settings.reminder_lead_minutes);
+  // A one-time permission that expires reads as a denial, which deletes the cached fix.
+  const isLocationLost = useAppSelector(
+    (state) => !location && ['denied', 'blocked'].includes(selectLocationStatus(state)),
+  );
   const appliedSchedule = useRef<string | null>(null);
 
   useEffect(() => {
@@ -37,6 +42,10 @@ function ReminderScheduler(): null {
     appliedSchedule.current = serializedSchedule;
     void dispatch(replaceSchedule(schedule, localization.t('reminders.title')));
   }, [dispatch, clock, localization, isForeground, location, options, enabledPrayers, leadMinutes]);
+
+  useEffect(() => {
+    if (isLocationLost) dispatch(showErrorToast('remindersNeedLocation'));
+  }, [dispatch, isLocationLost]);
 
   return null;
 }

@@ -10,7 +10,7 @@ export function buildReminderNotifications(
 ): LocalNotification[] {
   const { t, joinPhrases, formatTime } = localization;
   const { reminders, expiryNotice } = buildReminderSchedule(input);
-  const notifications = reminders.map(({ id, time, prayer, prayerTime }) => ({
+  const notifications = reminders.map(({ id, time, prayer, prayerTime, isEstimated }) => ({
     id,
     time,
     title:
@@ -22,6 +22,7 @@ export function buildReminderNotifications(
           }),
     body: joinPhrases(
       formatTime(prayerTime, input.location.tz),
+      isEstimated && t('prayer.remarks.estimated'),
       formatLocationName(input.location, localization),
     ),
   }));

@@ -3,7 +3,7 @@ import { useIsOnline } from '../hooks/useDeviceState';
 import { useAppDispatch } from '../store/hooks';
 import { checkForContentUpdate } from '../store/thunks/contentThunks';
 
-/** Checks once a launch, as soon as the phone is online. A failure is silent; the next launch tries again. */
+/** Checks as soon as the phone is online. A failure is silent; the next launch or reconnection tries again. */
 export function useContentCheck(): void {
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();

@@ -6,6 +6,7 @@ import { setHasTimedOut } from '../store/locationSlice';
 import { expireLiveFix, recordPosition, refreshAccess } from '../store/thunks/locationThunks';
 
 const FIX_TIMEOUT_MS = 10_000;
+const SIGNAL_LOSS_TIMEOUT_MS = 60_000;
 const ACCESS_POLL_INTERVAL_MS = 5_000;
 
 /** The app's one source of positions. It never prompts, and runs only in the foreground. */
@@ -30,9 +31,17 @@ export function useLocationWatch(): void {
     if (!isForeground || access?.permission !== 'granted' || !access.areServicesEnabled) return;
     dispatch(setHasTimedOut(false));
     const timer = setTimeout(() => dispatch(setHasTimedOut(true)), FIX_TIMEOUT_MS);
-    const unsubscribe = location.watchPosition((position) => void dispatch(recordPosition(position)));
+    let signalLossTimer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = location.watchPosition((position) => {
+      clearTimeout(signalLossTimer);
+      // Approximate positions arrive only a few times an hour.
+      if (access.isPrecise)
+        signalLossTimer = setTimeout(() => void dispatch(expireLiveFix()), SIGNAL_LOSS_TIMEOUT_MS);
+      void dispatch(recordPosition(position));
+    });
     return () => {
       clearTimeout(timer);
+      clearTimeout(signalLossTimer);
       unsubscribe();
       void dispatch(expireLiveFix());
     };

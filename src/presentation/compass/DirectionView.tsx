@@ -11,8 +11,8 @@ import { useDependencies } from '../services';
 import { CompassDial } from './CompassDial';
 import type { Compass } from './useCompass';
 
-/** Selects the wording: the qibla, or a place to walk to. */
-export type CompassSubject = 'qibla' | 'place';
+/** Selects the wording: the qibla, or a site or mosque. */
+export type CompassSubject = 'qibla' | 'destination';
 
 const STATUS_TONES = {
   starting: 'secondary',

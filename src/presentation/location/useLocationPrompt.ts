@@ -1,5 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
 import type { LocationStatus } from '../../domain/locationStatus';
 import type { Action } from '../components/Button';
 import type { IconName } from '../components/Icon';
@@ -8,7 +6,6 @@ import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { restartWatch } from '../store/locationSlice';
 import { selectLocationStatus } from '../store/selectors';
 import { openAppSettings } from '../store/thunks/linkThunks';
-import { updateSettings } from '../store/thunks/settingsThunks';
 import { openLocationSheet } from '../store/uiSlice';
 
 export interface LocationPrompt {
@@ -54,20 +51,4 @@ export function useChooseCityAction(): Action {
   const dispatch = useAppDispatch();
   const { t } = useLocalization();
   return { label: t('location.chooseCity'), onPress: () => dispatch(openLocationSheet('cities')) };
-}
-
-/** Opens the permission rationale the first time that any screen needs a position, and never again by itself. */
-export function useFirstLocationRequest(isNeeded = true): void {
-  const dispatch = useAppDispatch();
-  const shouldAsk = useAppSelector(
-    (state) =>
-      isNeeded && selectLocationStatus(state) === 'not_asked' && !state.settings.has_seen_location_rationale,
-  );
-  useFocusEffect(
-    useCallback(() => {
-      if (!shouldAsk) return;
-      dispatch(openLocationSheet('rationale'));
-      void dispatch(updateSettings({ has_seen_location_rationale: true }));
-    }, [dispatch, shouldAsk]),
-  );
 }

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { EventSummary, Mosque, Target } from '../../core/content/contentSchema';
+import { indexById } from '../../core/content/recordIndex';
 import { groupEventsBySite, resolveJourneys } from '../../core/content/siteRules';
 import type { Note } from '../../core/notes/note';
 import type { PrayerOptions } from '../../core/prayer/prayerTypes';
@@ -10,10 +11,6 @@ import type { RootState } from './store';
 export type ContentRecord =
   | { target_type: 'event'; target_id: string; event: EventSummary }
   | { target_type: 'mosque'; target_id: string; mosque: Mosque };
-
-function indexById<T extends { id: string }>(records: T[]): Map<string, T> {
-  return new Map(records.map((record) => [record.id, record]));
-}
 
 export function getTargetKey({ target_type, target_id }: Target): string {
   return `${target_type}:${target_id}`;

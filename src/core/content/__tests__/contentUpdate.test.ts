@@ -21,7 +21,7 @@ function parseWithInvalidEvents(invalidCount, itemCount) {
 }
 
 describe('a payload', () => {
-  test("is valid with exactly the specification's fields", () => {
+  test("is valid with exactly the base fields", () => {
     const { version, events, mosques } = TEST_CONTENT;
     const update = parseContentUpdate({ version, events, mosques }, { version, item_count: 6 });
     expect(update).toMatchObject({ version, events, mosques, sites: [], journeys: [] });

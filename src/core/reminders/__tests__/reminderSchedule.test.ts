@@ -41,6 +41,7 @@ test('delivers a reminder the lead time before its prayer', () => {
     id: 'reminder-2027-01-15-dhuhr',
     date: '2027-01-15',
     prayer: 'dhuhr',
+    isEstimated: false,
     prayerTime: new Date('2027-01-15T12:30:00+03:00'),
     time: new Date('2027-01-15T12:20:00+03:00'),
   });

@@ -37,7 +37,7 @@ async function startFailingServer(response) {
   return server;
 }
 
-test("sends the specification's fields and nothing else", async () => {
+test("sends the request's fields and nothing else", async () => {
   const { url } = await startPublisherServer();
   const api = createHttpPublisherApi(url);
   const sendFeedback = jest.spyOn(api, 'sendFeedback');

@@ -9,7 +9,7 @@ import { useLocalization } from '../../i18n/LocalizationProvider';
 import { EventCard } from '../../records/EventCard';
 import { BiographyShortcuts } from './BiographyShortcuts';
 
-/** The specification's era names overlap, so each header states its span. */
+/** The era names overlap, so each header states its span. */
 function EraHeader({ era }: { era: Era }): ReactElement {
   const { t } = useLocalization();
   return (

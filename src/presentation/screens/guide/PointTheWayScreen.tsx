@@ -10,7 +10,7 @@ import { Notice } from '../../components/Notice';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { FixNotice } from '../../location/FixNotice';
 import { NoLocationMessage } from '../../location/NoLocationMessage';
-import { useFirstLocationRequest } from '../../location/useLocationPrompt';
+import { useFirstLocationRequest } from '../../location/useFirstLocationRequest';
 import { ExternalMapButton } from '../../records/DirectionButtons';
 import type { ScreenProps } from '../../routes';
 
@@ -29,7 +29,7 @@ export function PointTheWayScreen({ route }: ScreenProps<'PointTheWay'>): ReactE
         <ScrollBody>
           <Notice icon="walking" tone="blue" message={t('directions.notARoute')} />
           <GuidanceView
-            subject="place"
+            subject="destination"
             guidance={guidance}
             compass={compass}
             renderTargetIcon={(size) => <IconTile icon="map-marker-alt" tone="gold" size={size} isRound />}

@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { isInMakkahArea } from '../../../core/content/siteRules';
 import { fitRegion, MAKKAH_REGION } from '../../../core/geo/mapRegion';
 import { useLocalization } from '../../i18n/LocalizationProvider';
-import { useFirstLocationRequest } from '../../location/useLocationPrompt';
+import { useFirstLocationRequest } from '../../location/useFirstLocationRequest';
 import { ContentMap } from '../../map/ContentMap';
 import { createMosquePin } from '../../map/mapPins';
 import type { ScreenProps } from '../../routes';

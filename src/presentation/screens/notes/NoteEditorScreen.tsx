@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { NOTE_LENGTH_LIMITS, noteFormSchema, type Note, type NoteSubject } from '../../../core/notes/note';
+import { NOTE_LENGTH_LIMITS, noteFormSchema, type NoteSubject } from '../../../core/notes/note';
 import { Button } from '../../components/Button';
 import { TextArea } from '../../components/inputs/TextArea';
 import { FormBody } from '../../components/layout/FormBody';
@@ -21,11 +21,12 @@ import { useEventSummary } from '../event/useEvent';
 
 interface NoteFormProps {
   subject: NoteSubject;
-  note: Note | undefined;
+  isNew: boolean;
+  storedText: string;
   isOrphaned: boolean;
 }
 
-function NoteForm({ subject, note, isOrphaned }: NoteFormProps): ReactElement {
+function NoteForm({ subject, isNew, storedText, isOrphaned }: NoteFormProps): ReactElement {
   const dispatch = useAppDispatch();
   const { t, selectText } = useLocalization();
   const navigation = useAppNavigation();
@@ -33,7 +34,9 @@ function NoteForm({ subject, note, isOrphaned }: NoteFormProps): ReactElement {
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(noteFormSchema),
-    defaultValues: { text: note?.text ?? '' },
+    // An untouched editor follows a save made in another, so that it cannot restore old text.
+    values: { text: storedText },
+    resetOptions: { keepDirtyValues: true },
   });
   const { field, fieldState } = useController({ control, name: 'text' });
   const eventTitle = selectText(subject.event_title_en, subject.event_title_ar);
@@ -56,7 +59,7 @@ function NoteForm({ subject, note, isOrphaned }: NoteFormProps): ReactElement {
   }
 
   return (
-    <PushedScreen title={t(note ? 'notes.edit' : 'notes.add')}>
+    <PushedScreen title={t(isNew ? 'notes.add' : 'notes.edit')}>
       <FormBody
         submitLabel={t('notes.save')}
         onSubmit={submitNote}
@@ -78,12 +81,12 @@ function NoteForm({ subject, note, isOrphaned }: NoteFormProps): ReactElement {
           label={t('notes.yourNote')}
           placeholder={t('notes.placeholder')}
           limits={NOTE_LENGTH_LIMITS}
-          autoFocus={!note}
+          autoFocus={isNew}
           value={field.value}
           isInvalid={fieldState.invalid}
           onChange={field.onChange}
         />
-        {note && (
+        {!isNew && (
           <Button
             variant="plainDanger"
             icon="trash-alt"
@@ -110,15 +113,15 @@ export function NoteEditorScreen({ route }: ScreenProps<'NoteEditor'>): ReactEle
   const { eventId } = route.params;
   const event = useEventSummary(eventId);
   const storedNote = useAppSelector((state) => selectNote(state, eventId));
-  // Both are kept from the first render, so that typed text survives an update that deletes the event.
-  const [note] = useState(storedNote);
+  const [isNew] = useState(!storedNote);
+  // Kept from the first render, so that typed text survives an update that deletes the event.
   const [subject] = useState(
     event
       ? { event_id: eventId, event_title_en: event.title_en, event_title_ar: event.title_ar }
       : storedNote,
   );
   return subject ? (
-    <NoteForm subject={subject} note={note} isOrphaned={!event} />
+    <NoteForm subject={subject} isNew={isNew} storedText={storedNote?.text ?? ''} isOrphaned={!event} />
   ) : (
     <MissingRecordScreen kind="event" />
   );

@@ -47,7 +47,7 @@ interface NextPrayerSummaryProps {
 }
 
 export function NextPrayerSummary({ nextPrayer, day, now, timeZone }: NextPrayerSummaryProps): ReactElement {
-  const { t, formatTime } = useLocalization();
+  const { t, formatTime, joinPhrases } = useLocalization();
   const isLargeText = useIsLargeText();
   const prayerName = t(`times.${nextPrayer.name}`);
   const isTomorrow = getDateInZone(nextPrayer.time, timeZone) > day.date;
@@ -61,7 +61,10 @@ export function NextPrayerSummary({ nextPrayer, day, now, timeZone }: NextPrayer
       </Text>
       <Countdown time={nextPrayer.time} prayerName={prayerName} />
       <Text variant="label" color="secondary" isCentered>
-        {t(isTomorrow ? 'prayer.tomorrowAt' : 'prayer.at', { time: formatTime(nextPrayer.time, timeZone) })}
+        {joinPhrases(
+          t(isTomorrow ? 'prayer.tomorrowAt' : 'prayer.at', { time: formatTime(nextPrayer.time, timeZone) }),
+          nextPrayer.isEstimated && t('prayer.remarks.estimated'),
+        )}
       </Text>
     </>
   );

@@ -12,7 +12,7 @@ import { useLocalization } from '../../i18n/LocalizationProvider';
 import { FixNotice } from '../../location/FixNotice';
 import { NoLocationMessage } from '../../location/NoLocationMessage';
 import { TravelNotice } from '../../location/TravelNotice';
-import { useFirstLocationRequest } from '../../location/useLocationPrompt';
+import { useFirstLocationRequest } from '../../location/useFirstLocationRequest';
 import { useAppNavigation } from '../../routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectPrayerOptions } from '../../store/selectors';

@@ -18,7 +18,8 @@ interface TimelineEntry {
   name: TimeName;
   time: Date;
   status: keyof typeof STATUS_COLORS;
-  remark?: 'estimated' | 'yesterday' | 'tomorrow';
+  isEstimated?: boolean;
+  otherDay?: 'yesterday' | 'tomorrow';
 }
 
 interface PrayerTimelineProps {
@@ -32,16 +33,16 @@ interface PrayerTimelineProps {
 function listEntries({ day, progress }: PrayerTimelineProps): TimelineEntry[] {
   const entries = TIME_NAMES.map((name): TimelineEntry => {
     const time = day[name];
-    const remark = day.estimates[name] && 'estimated';
+    const isEstimated = name in day.estimates;
     if (progress?.nextPrayer.name === name && progress.nextPrayer.time.getTime() === time.getTime())
-      return { name, time, remark, status: 'next' };
-    return { name, time, remark, status: progress && time <= progress.now ? 'past' : 'future' };
+      return { name, time, isEstimated, status: 'next' };
+    return { name, time, isEstimated, status: progress && time <= progress.now ? 'past' : 'future' };
   });
   if (!progress || entries.some((entry) => entry.status === 'next')) return entries;
   const nextEntry = { ...progress.nextPrayer, status: 'next' } as const;
   return nextEntry.time < day.dhuhr
-    ? [{ ...nextEntry, remark: 'yesterday' }, ...entries]
-    : [...entries, { ...nextEntry, remark: 'tomorrow' }];
+    ? [{ ...nextEntry, otherDay: 'yesterday' }, ...entries]
+    : [...entries, { ...nextEntry, otherDay: 'tomorrow' }];
 }
 
 export function PrayerTimeline(props: PrayerTimelineProps): ReactElement {
@@ -49,10 +50,10 @@ export function PrayerTimeline(props: PrayerTimelineProps): ReactElement {
   const entries = listEntries(props);
   return (
     <View role="list" aria-label={t('settings.prayerTimes')}>
-      {entries.map(({ name, time, status, remark }, index) => {
+      {entries.map(({ name, time, status, isEstimated, otherDay }, index) => {
         const colors = STATUS_COLORS[status];
         return (
-          <View key={`${name}-${remark}`} accessible role="listitem">
+          <View key={`${name}-${otherDay}`} accessible role="listitem">
             <TimelineItem
               marker={<TimeIcon name={name} color={colors.icon} background={colors.iconBackground} />}
               isFirst={index === 0}
@@ -74,7 +75,8 @@ export function PrayerTimeline(props: PrayerTimelineProps): ReactElement {
                     {t('prayer.nextBadge')}
                   </Text>
                 )}
-                {remark && <Badge tone="gold" label={t(`prayer.remarks.${remark}`)} />}
+                {otherDay && <Badge label={t(`prayer.remarks.${otherDay}`)} />}
+                {isEstimated && <Badge tone="gold" label={t('prayer.remarks.estimated')} />}
                 <Text isStrong color={colors.text} className="ms-auto">
                   {formatTime(time, props.timeZone)}
                 </Text>

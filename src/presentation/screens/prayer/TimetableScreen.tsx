@@ -6,13 +6,13 @@ import { addMonths, listMonthDates } from '../../../core/time/calendarDate';
 import { convertToHijri } from '../../../core/time/hijriDate';
 import { PushedScreen } from '../../components/layout/PushedScreen';
 import { Footnote } from '../../components/Section';
-import { formatLocationName } from '../../hooks/useActiveLocation';
 import { useLocalization } from '../../i18n/LocalizationProvider';
+import { LocationPill } from '../../location/LocationPill';
 import { NoLocationMessage } from '../../location/NoLocationMessage';
 import { useAppSelector } from '../../store/hooks';
 import { selectPrayerOptions } from '../../store/selectors';
 import { DateStepper } from './DateStepper';
-import { CalculationNotices } from './PrayerNotices';
+import { CalculationNotices, TimeZoneNotice } from './PrayerNotices';
 import { HijriMonthRow, TimetableHeader, TimetableRow } from './TimetableRow';
 import { useToday } from './useToday';
 
@@ -20,9 +20,16 @@ const MIN_TABLE_WIDTH = 320;
 const MAX_TABLE_WIDTH = 640;
 const SPACE_ABOVE_TODAY = 140;
 
-function MonthTable({ location, today }: { location: ActiveLocation; today: string }): ReactElement {
-  const localization = useLocalization();
-  const { t, formatDate, formatHijriDate, joinPhrases } = localization;
+function MonthTable({
+  location,
+  now,
+  today,
+}: {
+  location: ActiveLocation;
+  now: Date;
+  today: string;
+}): ReactElement {
+  const { t, formatDate, formatHijriDate } = useLocalization();
   const { width, fontScale } = useWindowDimensions();
   const options = useAppSelector(selectPrayerOptions);
   const scrollView = useRef<ScrollView>(null);
@@ -43,6 +50,9 @@ function MonthTable({ location, today }: { location: ActiveLocation; today: stri
         subtitle={[...hijriMonths].join(' – ')}
         onStep={(step) => setMonth(addMonths(month, step))}
       />
+      <View className="items-center px-4">
+        <LocationPill location={location} />
+      </View>
       <ScrollView horizontal contentContainerClassName="grow justify-center">
         <View style={{ width: tableWidth }}>
           <TimetableHeader />
@@ -65,12 +75,8 @@ function MonthTable({ location, today }: { location: ActiveLocation; today: stri
               ))}
             </View>
             <View className="gap-3 p-4" style={{ maxWidth: width }}>
-              <Footnote>
-                {joinPhrases(
-                  formatLocationName(location, localization),
-                  t(`methods.${options.method}.label`),
-                )}
-              </Footnote>
+              <Footnote>{t(`methods.${options.method}.label`)}</Footnote>
+              <TimeZoneNotice location={location} now={now} />
               {days.some((day) => Object.keys(day.estimates).length > 0) && (
                 <Footnote>{t('timetable.estimatedMark')}</Footnote>
               )}
@@ -85,10 +91,10 @@ function MonthTable({ location, today }: { location: ActiveLocation; today: stri
 
 export function TimetableScreen(): ReactElement {
   const { t } = useLocalization();
-  const { location, date } = useToday();
+  const { location, now, date } = useToday();
   return (
     <PushedScreen title={t('timetable.title')}>
-      {location ? <MonthTable location={location} today={date} /> : <NoLocationMessage />}
+      {location ? <MonthTable location={location} now={now} today={date} /> : <NoLocationMessage />}
     </PushedScreen>
   );
 }

@@ -13,7 +13,7 @@ import { FixNotice } from '../../location/FixNotice';
 import { LocationPill } from '../../location/LocationPill';
 import { NoLocationMessage } from '../../location/NoLocationMessage';
 import { TravelNotice } from '../../location/TravelNotice';
-import { useFirstLocationRequest } from '../../location/useLocationPrompt';
+import { useFirstLocationRequest } from '../../location/useFirstLocationRequest';
 
 export function QiblaScreen(): ReactElement {
   const { t } = useLocalization();

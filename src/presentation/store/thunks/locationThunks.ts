@@ -64,7 +64,7 @@ export function recordPosition(position: Position): AppThunk {
   };
 }
 
-/** Once the watch stops, its last position is only a cached one. */
+/** Once the watch stops or loses its signal, its last position is only a cached one. */
 export function expireLiveFix(): AppThunk {
   return async (dispatch, getState) => {
     const { latestFix } = getState().location;

@@ -2,8 +2,10 @@ import type { Coordinates } from '../../../src/core/geo/coordinates';
 import { computeDistanceMeters } from '../../../src/core/geo/greatCircle';
 import type { MosqueRow } from '../input/mosqueTable';
 import type { ImportRecord } from './importRecord';
+import { listCandidateRows, type MosqueIndex } from './mosqueIndex';
 import { createNameKey } from './mosqueNames';
 
+/** Must not exceed the distance that `listCandidateRows` covers. */
 const MAX_MATCH_DISTANCE_M = 100;
 /** Closer than this, two positions are in one building. */
 const MAX_SAME_BUILDING_DISTANCE_M = 15;
@@ -23,11 +25,12 @@ function getNameKeys({ name_en = '', name_ar = '', aliases }: MosqueRow | Import
 }
 
 /** Finds the row with the record's `osm_id`, else its `id`, else both a name and the position in common. */
-export function findMatchingRow(rows: MosqueRow[], record: LocatedRecord): MosqueRow | undefined {
+export function findMatchingRow(index: MosqueIndex, record: LocatedRecord): MosqueRow | undefined {
   const nameKeys = getNameKeys(record);
+  const nearbyRows = findNearbyRows(listCandidateRows(index, record), record);
   return (
-    rows.find((row) => row.osm_id !== undefined && row.osm_id === record.osm_id) ??
-    rows.find((row) => row.id === record.id) ??
-    findNearbyRows(rows, record).find((row) => getNameKeys(row).some((key) => nameKeys.includes(key)))
+    (record.osm_id === undefined ? undefined : index.rowsByOsmId.get(record.osm_id)) ??
+    (record.id === undefined ? undefined : index.rowsById.get(record.id)) ??
+    nearbyRows.find((row) => getNameKeys(row).some((key) => nameKeys.includes(key)))
   );
 }

@@ -4,6 +4,7 @@ import { MAX_MOSQUE_DISTANCE_KM, type MosqueRow } from '../input/mosqueTable';
 import type { SourceRecord } from '../input/sourceRecord';
 import type { ImportRecord } from './importRecord';
 import { findMatchingRow, findNearbyRows, findRowInSameBuilding, type LocatedRecord } from './matchMosque';
+import { addRow, buildMosqueIndex, indexOsmId, listCandidateRows, type MosqueIndex } from './mosqueIndex';
 import { convertToId } from './mosqueNames';
 
 const FILLABLE_FIELDS = ['district', 'district_ar', 'osm_id', 'description', 'description_ar'] as const;
@@ -16,6 +17,9 @@ export type MergeOutcome =
 
 /** Copies the district's name in the missing language from a row that has both. */
 function completeDistrict(record: LocatedRecord, rows: MosqueRow[]): LocatedRecord {
+  const isOneNameMissing = (record.district === undefined) !== (record.district_ar === undefined);
+  if (!isOneNameMissing) return record;
+
   const row = rows.find(
     ({ district, district_ar }) =>
       district && district_ar && (district === record.district || district_ar === record.district_ar),
@@ -33,13 +37,12 @@ function fillEmptyFields(row: MosqueRow, record: LocatedRecord): MergeOutcome {
 }
 
 /** A row number is not kept as an id, because the next spreadsheet would match unrelated mosques by it. */
-function createId(suggestedId: string | undefined, englishName: string, rows: MosqueRow[]): string {
+function createId(suggestedId: string | undefined, englishName: string, index: MosqueIndex): string {
   if (suggestedId && idSchema.safeParse(suggestedId).success && /[a-z]/.test(suggestedId)) return suggestedId;
 
-  const usedIds = new Set(rows.map((row) => row.id));
   const baseId = convertToId(englishName);
   let id = baseId;
-  for (let suffix = 2; usedIds.has(id); suffix += 1) id = `${baseId}-${suffix}`;
+  for (let suffix = 2; index.rowsById.has(id); suffix += 1) id = `${baseId}-${suffix}`;
   return id;
 }
 
@@ -49,7 +52,7 @@ function describeMissingName({ name_en, name_ar, lat, lng }: LocatedRecord): str
   return `"${name}" (${lat}, ${lng}) has no ${name_en ? 'Arabic' : 'English'} name. Add it with both names`;
 }
 
-function mergeRecord(rows: MosqueRow[], { value, locateField }: SourceRecord<ImportRecord>): MergeOutcome {
+function mergeRecord(index: MosqueIndex, { value, locateField }: SourceRecord<ImportRecord>): MergeOutcome {
   const skipRecord = (cause: string): MergeOutcome => ({ kind: 'skipped', problem: { ...locateField([]), cause } });
 
   const { lat, lng } = value;
@@ -57,18 +60,23 @@ function mergeRecord(rows: MosqueRow[], { value, locateField }: SourceRecord<Imp
   const coordinateError = describeCoordinateError({ lat, lng }, MAX_MOSQUE_DISTANCE_KM);
   if (coordinateError) return skipRecord(coordinateError);
 
-  const record = completeDistrict({ ...value, lat, lng }, rows);
-  const matchingRow = findMatchingRow(rows, record);
-  if (matchingRow) return fillEmptyFields(matchingRow, record);
+  const record = completeDistrict({ ...value, lat, lng }, index.rows);
+  const matchingRow = findMatchingRow(index, record);
+  if (matchingRow) {
+    const outcome = fillEmptyFields(matchingRow, record);
+    indexOsmId(index, matchingRow);
+    return outcome;
+  }
 
-  const rowInSameBuilding = findRowInSameBuilding(rows, record);
+  const nearbyRows = findNearbyRows(listCandidateRows(index, record), record);
+  const rowInSameBuilding = findRowInSameBuilding(nearbyRows, record);
   if (rowInSameBuilding) return skipRecord(`is at the position of ${rowInSameBuilding.id}, with no name in common`);
 
   const { name_en, name_ar } = record;
   if (name_en === undefined || name_ar === undefined) return skipRecord(describeMissingName(record));
-  const nearbyIds = findNearbyRows(rows, record).map((row) => row.id);
-  const row = { ...record, name_en, name_ar, id: createId(record.id, name_en, rows), event_ids: [] };
-  rows.push(row);
+  const nearbyIds = nearbyRows.map((row) => row.id);
+  const row = { ...record, name_en, name_ar, id: createId(record.id, name_en, index), event_ids: [] };
+  addRow(index, row);
   return { kind: 'added', row, nearbyIds };
 }
 
@@ -77,7 +85,7 @@ export function mergeMosques(
   existingRows: MosqueRow[],
   records: SourceRecord<ImportRecord>[],
 ): { rows: MosqueRow[]; outcomes: MergeOutcome[] } {
-  const rows = existingRows.map((row) => ({ ...row }));
-  const outcomes = records.map((record) => mergeRecord(rows, record));
-  return { rows, outcomes };
+  const index = buildMosqueIndex(existingRows.map((row) => ({ ...row })));
+  const outcomes = records.map((record) => mergeRecord(index, record));
+  return { rows: index.rows, outcomes };
 }
